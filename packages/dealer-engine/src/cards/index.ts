@@ -1,0 +1,8 @@
+export {
+  type CardRank,
+  getCardRank,
+  getCardSuit,
+  type PlayingCard,
+  parseCards,
+  type Suit,
+} from "./playingCard";

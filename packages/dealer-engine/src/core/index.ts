@@ -1,0 +1,17 @@
+export {
+  type CalculationHint,
+  type Expression,
+  evaluateExpression,
+  type Operand,
+  type Operator,
+} from "./calculationHint";
+export {
+  GAME_IDS,
+  type GameId,
+  gameIdSchema,
+  isLevel,
+  LEVELS,
+  type Level,
+  levelSchema,
+} from "./games";
+export type { RandomSource } from "./randomSource";

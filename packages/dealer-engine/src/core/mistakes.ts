@@ -1,0 +1,7 @@
+/** Returns the first candidate when all candidates share one type, and `null` otherwise. */
+export function selectUnambiguousMistake<TMistake extends { type: string }>(
+  candidates: readonly TMistake[],
+): TMistake | null {
+  const mistakeTypes = new Set(candidates.map((candidate) => candidate.type));
+  return mistakeTypes.size === 1 ? candidates[0] : null;
+}
