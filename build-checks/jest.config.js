@@ -1,0 +1,3 @@
+const engineConfig = require("../packages/dealer-engine/jest.config");
+
+module.exports = { ...engineConfig, displayName: "build" };
