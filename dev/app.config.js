@@ -21,8 +21,8 @@ module.exports = {
   web: {
     name: appConfig.name,
     output: "single",
-    favicon: "../apps/mobile/assets/images/favicon.png",
-    backgroundColor: appConfig.backgroundColor,
+    // Expo resolves a relative favicon path against the working directory.
+    favicon: require.resolve("@sixain/mobile/assets/images/favicon.png"),
     themeColor: appConfig.backgroundColor,
   },
 };
