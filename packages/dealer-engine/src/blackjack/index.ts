@@ -1,0 +1,39 @@
+export type { Box } from "./box";
+export type { BlackjackHintMethod } from "./calculationHints";
+export { type DealerAction, shouldDealerDraw } from "./dealerAction";
+export {
+  type BlackjackDealerHandExercise,
+  type BlackjackDealerHandGradeResult,
+  type DealerHandStep,
+  gradeBlackjackDealerHand,
+  isDealerHandAnswerComplete,
+} from "./dealerHandExercise";
+export {
+  type BlackjackAnswer,
+  type BlackjackExercise,
+  type BlackjackGradeResult,
+  blackjackExerciseSchemas,
+} from "./exercise";
+export type { BoxAnswer, GradedBox } from "./gradeBox";
+export { calculateHandTotal, type HandTotal, isBlackjack } from "./hand";
+export { BLACKJACK_LEVEL_EXAMPLES } from "./levelExamples";
+export type { BlackjackMistakeType } from "./mistakes";
+export {
+  type BlackjackPayoutExercise,
+  type BlackjackPayoutGradeResult,
+  gradeBlackjackPayout,
+} from "./payoutExercise";
+export {
+  type BoxExplanation,
+  type BoxOutcome,
+  calculateBlackjackPayoutCents,
+  explainBox,
+  type SettlementReason,
+  settleBox,
+} from "./settlement";
+export { BLACKJACK_SYLLABUS } from "./syllabus";
+export {
+  type BlackjackTableExercise,
+  type BlackjackTableGradeResult,
+  gradeBlackjackTable,
+} from "./tableExercise";
