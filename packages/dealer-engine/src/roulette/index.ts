@@ -1,0 +1,52 @@
+export {
+  BET_KINDS,
+  BET_POSITIONS,
+  type BetKind,
+  type BetPosition,
+  isSamePosition,
+  listBetPositions,
+} from "./betPositions";
+export { type Bet, calculatePayoutChips, ODDS_BY_BET_KIND, type PayoutLine } from "./bets";
+export { COMMON_PICTURE_NUMBER, listCommonPictures } from "./commonPictures";
+export {
+  type CompleteGroup,
+  createCompleteBets,
+  createFullCompleteBets,
+  listCompleteGroups,
+} from "./completes";
+export {
+  gradeRouletteConversion,
+  type RouletteConversionExercise,
+  type RouletteConversionGradeResult,
+} from "./conversionExercise";
+export {
+  type RouletteAnswer,
+  type RouletteExercise,
+  type RouletteGradeResult,
+  rouletteExerciseSchemas,
+} from "./exercise";
+export type { RouletteHintMethod } from "./hintMethods";
+export {
+  findNearestPlacement,
+  getNumberCell,
+  getPositionPoint,
+  type LayoutEdge,
+  type LayoutPoint,
+  type Placement,
+} from "./layoutGeometry";
+export { ROULETTE_LEVEL_EXAMPLES } from "./levelExamples";
+export { getNumberColor, type NumberColor, ROULETTE_NUMBERS } from "./numbers";
+export {
+  gradeRoulettePayout,
+  type RoulettePayoutExercise,
+  type RoulettePayoutGradeResult,
+} from "./payoutExercise";
+export type { RoulettePayoutMistake } from "./payoutMistakes";
+export {
+  gradeRoulettePlacement,
+  isNumberPrinted,
+  type LabelMode,
+  type RoulettePlacementExercise,
+  type RoulettePlacementGradeResult,
+} from "./placementExercise";
+export { ROULETTE_SYLLABUS } from "./syllabus";
