@@ -14,7 +14,7 @@ export {
   type BlackjackGradeResult,
   blackjackExerciseSchemas,
 } from "./exercise";
-export type { BoxAnswer, GradedBox } from "./gradeBox";
+export { type BoxAnswer, getExpectedBoxAnswer } from "./gradeBox";
 export { calculateHandTotal, type HandTotal, isBlackjack } from "./hand";
 export { BLACKJACK_LEVEL_EXAMPLES } from "./levelExamples";
 export type { BlackjackMistakeType } from "./mistakes";

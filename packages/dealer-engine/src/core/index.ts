@@ -9,7 +9,7 @@ export {
   GAME_IDS,
   type GameId,
   gameIdSchema,
-  isLevel,
+  HIGHEST_LEVEL,
   LEVELS,
   type Level,
   levelSchema,

@@ -6,7 +6,14 @@ export {
   isSamePosition,
   listBetPositions,
 } from "./betPositions";
-export { type Bet, calculatePayoutChips, ODDS_BY_BET_KIND, type PayoutLine } from "./bets";
+export {
+  type Bet,
+  calculatePayoutChips,
+  createPayoutLine,
+  listPayoutLines,
+  ODDS_BY_BET_KIND,
+  type PayoutLine,
+} from "./bets";
 export { COMMON_PICTURE_NUMBER, listCommonPictures } from "./commonPictures";
 export {
   type CompleteGroup,
