@@ -1,0 +1,66 @@
+import type { GradedAttempt } from "@sixain/dealer-engine";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { buildCorrectionContent } from "@/components/features/games/buildCorrectionContent";
+import { AppText } from "@/components/ui/AppText";
+import { SheetSurface } from "@/components/ui/SheetSurface";
+import { useLocale } from "@/i18n/useLocale";
+import { announceMessage } from "@/lib/screenReader";
+import { spacing } from "@/theme/theme";
+import { CalculationHints } from "./CalculationHints";
+import { GradeHeader, getGradeStatus } from "./GradeHeader";
+
+interface CorrectionSheetProps {
+  attempt: GradedAttempt;
+  /** Adds the calculation hints. */
+  isExpanded: boolean;
+  onPress?: () => void;
+}
+
+/** `children` are the buttons below the explanation. */
+export function CorrectionSheet({
+  attempt,
+  isExpanded,
+  onPress,
+  children,
+}: PropsWithChildren<CorrectionSheetProps>): ReactNode {
+  const locale = useLocale();
+  const { gradeResult, elapsedMs } = attempt;
+  const content = buildCorrectionContent(gradeResult, locale);
+  const announcement = [
+    locale.t(`correction.${getGradeStatus(gradeResult)}`),
+    content.expectedText,
+    content.mistakeText,
+  ]
+    .filter(Boolean)
+    .join(". ");
+
+  useEffect(() => announceMessage(announcement), [announcement]);
+
+  return (
+    <SheetSurface role="region" aria-label={locale.t("correction.title")}>
+      <ScrollView tabIndex={0} bounces={false} persistentScrollbar>
+        <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
+          <GradeHeader
+            gradeResult={gradeResult}
+            detail={gradeResult.isCorrect ? locale.formatSeconds(elapsedMs) : content.answerText}
+          />
+          {content.mistakeText ? <AppText>{content.mistakeText}</AppText> : null}
+          {content.explanation}
+          {isExpanded && <CalculationHints hints={content.calculationHints} />}
+        </Pressable>
+      </ScrollView>
+      <View style={styles.buttons}>{children}</View>
+    </SheetSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  buttons: {
+    flexDirection: "row",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+});

@@ -1,0 +1,44 @@
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import memoize from "lodash/memoize";
+import once from "lodash/once";
+import { settingsStore } from "@/stores/settingsStore";
+
+const FEEDBACK = {
+  correct: {
+    sound: require("@/assets/sounds/correct.wav"),
+    haptic: NotificationFeedbackType.Success,
+  },
+  wrong: { sound: require("@/assets/sounds/wrong.wav"), haptic: NotificationFeedbackType.Error },
+  complete: {
+    sound: require("@/assets/sounds/complete.wav"),
+    haptic: NotificationFeedbackType.Success,
+  },
+};
+type FeedbackType = keyof typeof FEEDBACK;
+
+const configureAudio = once(() =>
+  setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers" }),
+);
+
+const getPlayer = memoize(
+  (type: FeedbackType): AudioPlayer => createAudioPlayer(FEEDBACK[type].sound),
+);
+
+async function playSound(type: FeedbackType): Promise<void> {
+  if (!settingsStore.getData().sound) return;
+  await configureAudio();
+  const player = getPlayer(type);
+  // A finished player stays at the end of its sound.
+  await player.seekTo(0);
+  player.play();
+}
+
+async function playHaptic(type: FeedbackType): Promise<void> {
+  if (settingsStore.getData().haptics) await notificationAsync(FEEDBACK[type].haptic);
+}
+
+/** Discards failures, which must not interrupt a drill. */
+export function playFeedback(type: FeedbackType): void {
+  Promise.allSettled([playSound(type), playHaptic(type)]);
+}

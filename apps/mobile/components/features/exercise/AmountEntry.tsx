@@ -1,0 +1,64 @@
+import { type ReactNode, useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { createStore, type StoreApi } from "zustand";
+import { AmountDisplay } from "./AmountDisplay";
+import { AnswerKey, KEY_GAP, KeyRow } from "./AnswerKey";
+import { type AmountKey, type AmountUnit, applyAmountKey, parseAmount } from "./amountInput";
+import { NumericKeypad } from "./NumericKeypad";
+
+/**
+ * Holds the typed text outside React state: a key press renders only the display, and Submit reads
+ * a digit typed earlier in the same frame.
+ */
+export function useAmountTextStore(): StoreApi<string> {
+  return useState(() => createStore(() => ""))[0];
+}
+
+interface AmountEntryProps {
+  textStore: StoreApi<string>;
+  unit: AmountUnit;
+  unitLabel: string;
+  submitLabel: string;
+  /** Shown above the submit key. */
+  extraKeys?: ReactNode;
+  /** Not called while the text has no digit. */
+  onSubmit: (amount: number) => void;
+}
+
+export function AmountEntry({
+  textStore,
+  unit,
+  unitLabel,
+  submitLabel,
+  extraKeys,
+  onSubmit,
+}: AmountEntryProps): ReactNode {
+  const handleKeyPress = useCallback(
+    (key: AmountKey) => textStore.setState((text) => applyAmountKey(text, key)),
+    [textStore],
+  );
+
+  function handleSubmit(): void {
+    const amount = parseAmount(textStore.getState(), unit);
+    if (amount !== null) onSubmit(amount);
+  }
+
+  return (
+    <>
+      <AmountDisplay textStore={textStore} unitLabel={unitLabel} />
+      <KeyRow>
+        <NumericKeypad hasDecimalKey={unit === "euros"} onKeyPress={handleKeyPress} />
+        <View style={styles.column}>
+          {extraKeys ? <View style={styles.column}>{extraKeys}</View> : null}
+          <View style={styles.column}>
+            <AnswerKey label={submitLabel} tone="primary" onPress={handleSubmit} />
+          </View>
+        </View>
+      </KeyRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: KEY_GAP },
+});
