@@ -1,0 +1,42 @@
+import type { Level } from "@sixain/dealer-engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { colors, radii } from "@/theme/theme";
+
+interface LevelMarkerProps {
+  level: Level;
+  isPassed: boolean;
+  isCurrent: boolean;
+}
+
+export function LevelMarker({ level, isPassed, isCurrent }: LevelMarkerProps): ReactNode {
+  if (isPassed) {
+    return (
+      <View style={[styles.marker, styles.passed]}>
+        <Icon name="checkmark" size={22} color="correct" />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.marker, isCurrent ? styles.current : styles.outlined]}>
+      <AppText size="title" color={isCurrent ? "textInverse" : "textMuted"} isBold>
+        {level}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    minWidth: 42,
+    minHeight: 42,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+  },
+  passed: { backgroundColor: colors.correctSurface },
+  current: { backgroundColor: colors.accent },
+  outlined: { borderWidth: 1, borderColor: colors.border },
+});
