@@ -1,0 +1,1 @@
+module.exports = require("@sixain/mobile/babel.config.js");
