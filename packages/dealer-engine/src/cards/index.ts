@@ -1,5 +1,6 @@
 export {
   type CardRank,
+  FULL_DECK,
   getCardRank,
   getCardSuit,
   type PlayingCard,
