@@ -47,6 +47,14 @@ export class AppDriver {
     return this.getControl(this.t("correction.title"), "region");
   }
 
+  getGameCard(game) {
+    return this.getControl(new RegExp(`^${this.t(`games.${game}.name`)} `));
+  }
+
+  getLevelCard(level) {
+    return this.getControl(new RegExp(`^${this.t("common.level", { level })},`));
+  }
+
   async tapControl(name, role = "button") {
     await this.getControl(name, role).tap();
     await this.advanceClock();
@@ -68,11 +76,13 @@ export class AppDriver {
   }
 
   async openGame(game) {
-    await this.tapControl(new RegExp(`^${this.t(`games.${game}.name`)} `));
+    await this.getGameCard(game).tap();
+    await this.advanceClock();
   }
 
   async tapLevel(level) {
-    await this.tapControl(new RegExp(`^${this.t("common.level", { level })},`));
+    await this.getLevelCard(level).tap();
+    await this.advanceClock();
   }
 
   /** From Level Select, passes the skip-ahead sheet and the introduction when they appear. */

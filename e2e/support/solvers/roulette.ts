@@ -3,7 +3,7 @@ import { parseEuros } from "../translations";
 const TOLERANCE = 4;
 
 /** Returns the cells on screen, in the order of their numbers. */
-function readCells(page) {
+export function readCells(page) {
   return page
     .locator("svg rect[stroke-opacity]")
     .filter({ visible: true })
@@ -46,7 +46,7 @@ export async function answerRouletteConversion(app, isCorrect) {
   await app.tapKey(app.t("keypad.submit"));
 }
 
-function findChipPoint(numbers, cells) {
+export function findChipPoint(numbers, cells) {
   const gridCells = numbers.filter((number) => number > 0).map((number) => cells[number]);
   if (gridCells.length === 0)
     return { x: cells[0].x + cells[0].width / 2, y: cells[0].y + cells[0].height / 2 };
