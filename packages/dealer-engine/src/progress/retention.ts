@@ -5,6 +5,8 @@ import type { AttemptRow, RecentSignature, SeriesRow } from "./history";
 // Each limit applies per game. Rows are ordered oldest first.
 const STORED_SERIES_LIMIT = 200;
 const STORED_ATTEMPT_LIMIT = 300;
+/** In characters. Keeps the attempts under 1 MB when all are seven-box tables or completes. */
+const STORED_ATTEMPT_TEXT_LIMIT = 200_000;
 const CHART_SERIES_LIMIT = 30;
 
 export function listChartSeries(rows: readonly SeriesRow[], game: GameId): SeriesRow[] {
@@ -28,7 +30,24 @@ export function appendAttempts(
   game: GameId,
   attempts: readonly AttemptRow[],
 ): AttemptRow[] {
-  return evictOldestRows([...rows, ...attempts], game, STORED_ATTEMPT_LIMIT);
+  const allRows = [...rows, ...attempts];
+  const gameRows = allRows.filter((row) => row.game === game);
+  return evictOldestRows(allRows, game, countRetainedAttempts(gameRows));
+}
+
+function countRetainedAttempts(gameRows: readonly AttemptRow[]): number {
+  let rowCount = 0;
+  let textLength = 0;
+  for (const row of gameRows.slice(-STORED_ATTEMPT_LIMIT).reverse()) {
+    textLength +=
+      row.promptJson.length +
+      row.expectedJson.length +
+      row.answerJson.length +
+      row.signature.length;
+    if (textLength > STORED_ATTEMPT_TEXT_LIMIT) break;
+    rowCount++;
+  }
+  return rowCount;
 }
 
 export function appendSignatures(
