@@ -41,8 +41,9 @@ function selectCandidate<TExercise extends BaseExercise>(
 
     if (!leastRecent || recency < leastRecent.recency) leastRecent = { exercise, recency };
     candidateCount++;
-    if (candidateCount === CANDIDATE_LIMIT) return leastRecent.exercise;
+    if (candidateCount === CANDIDATE_LIMIT) break;
   }
+  if (leastRecent) return leastRecent.exercise;
   throw new Error(
     `generateCandidate repeated the signatures of this series for ${GENERATOR_CALL_LIMIT} calls`,
   );
