@@ -20,10 +20,13 @@ export interface ReadResult<TData> {
   isWritable: boolean;
 }
 
-/** Never rejects: after a fault, `data` is the record's empty value. */
+let lastWrite: Promise<boolean> = Promise.resolve(true);
+
+/** Waits for queued writes. Never rejects: after a fault, `data` is the record's empty value. */
 export async function readRecord<TData>(
   record: RecordDefinition<TData>,
 ): Promise<ReadResult<TData>> {
+  await lastWrite;
   try {
     const text = await AsyncStorage.getItem(record.key);
     if (text === null) return { data: record.emptyData, fault: null, isWritable: true };
@@ -46,8 +49,6 @@ function parseRecord<TData>(record: RecordDefinition<TData>, text: string): Read
     return { data: record.emptyData, fault: "corrupt", isWritable: true };
   }
 }
-
-let lastWrite: Promise<boolean> = Promise.resolve(true);
 
 /** Writes run one at a time, in call order. Resolves to whether this write succeeded. */
 export function writeRecord<TData>(record: RecordDefinition<TData>, data: TData): Promise<boolean> {

@@ -17,16 +17,29 @@ interface TransactionState {
 /** Outlives the Paywall, so that a purchase still takes effect after Close. */
 export const useTransaction = create<TransactionState>(() => ({ activeType: null, outcome: null }));
 
-function cacheEntitlement({ active, productId, expiresAt }: StoreEntitlement): void {
+// A refresh is numbered when it is requested, and a transaction when it completes.
+let lastSequenceNumber = 0;
+let cachedSequenceNumber = 0;
+
+function createSequenceNumber(): number {
+  lastSequenceNumber++;
+  return lastSequenceNumber;
+}
+
+/** Ignores a response that is older than the cached one, so a slow refresh undoes no purchase. */
+function cacheEntitlement(
+  { active, productId, expiresAt }: StoreEntitlement,
+  sequenceNumber = createSequenceNumber(),
+): void {
+  if (sequenceNumber < cachedSequenceNumber) return;
+  cachedSequenceNumber = sequenceNumber;
   entitlementStore.saveData({ active, productId, expiresAt, checkedAt: new Date().toISOString() });
 }
 
 export async function refreshEntitlement(billing: Billing): Promise<void> {
-  const cachedBeforeRequest = entitlementStore.getData();
+  const sequenceNumber = createSequenceNumber();
   try {
-    const entitlement = await billing.getEntitlement();
-    // A purchase that completed during the request is newer than this response.
-    if (entitlementStore.getData() === cachedBeforeRequest) cacheEntitlement(entitlement);
+    cacheEntitlement(await billing.getEntitlement(), sequenceNumber);
   } catch {
     // The cached entitlement stays valid until its grace period ends.
   }

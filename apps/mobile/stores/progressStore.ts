@@ -39,10 +39,18 @@ export function abandonRunningSeries(): void {
   );
 }
 
-/** Keeps the quota, the entitlement and the settings. Resolves to whether every write succeeded. */
+/**
+ * Keeps the quota, the entitlement, the settings and a series in progress. Resolves to whether every
+ * write succeeded.
+ */
 export async function resetProgress(): Promise<boolean> {
   await waitForHistory();
-  const stores = [levelProgressStore, seriesHistoryStore, attemptsStore, signaturesStore];
-  const results = await Promise.all(stores.map((store) => store.saveData([])));
+  const runningRows = seriesHistoryStore.getData().filter((row) => row.status === "running");
+  const results = await Promise.all([
+    levelProgressStore.saveData([]),
+    seriesHistoryStore.saveData(runningRows),
+    attemptsStore.saveData([]),
+    signaturesStore.saveData([]),
+  ]);
   return results.every((isSaved) => isSaved);
 }

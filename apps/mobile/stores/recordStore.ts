@@ -19,25 +19,39 @@ interface RecordStore<TData> {
 
 /** Creates the in-memory copy of one stored record. */
 export function createRecordStore<TData>(record: RecordDefinition<TData>): RecordStore<TData> {
-  const useRecord = create(() => ({ data: record.emptyData, isWritable: false }));
+  const useRecord = create(() => ({
+    data: record.emptyData,
+    isWritable: false,
+    hasFailedWrite: false,
+  }));
 
-  return {
-    useData: () => useRecord((state) => state.data),
-    getData: () => useRecord.getState().data,
+  function getData(): TData {
+    return useRecord.getState().data;
+  }
 
-    async loadData() {
-      const { data, fault, isWritable } = await readRecord(record);
-      useRecord.setState({ data, isWritable });
-      if (fault) useStorageFault.setState(fault);
-    },
+  async function loadData(): Promise<void> {
+    const dataBeforeRead = getData();
+    const { data, fault, isWritable } = await readRecord(record);
 
-    async saveData(data) {
-      useRecord.setState({ data });
-      if (!useRecord.getState().isWritable) return false;
+    // A reload must not undo a save that failed or that was made during the read.
+    const state = useRecord.getState();
+    if (state.hasFailedWrite || (state.isWritable && state.data !== dataBeforeRead)) return;
 
-      const isSaved = await writeRecord(record, data);
-      if (!isSaved) useStorageFault.setState("writeFailed");
-      return isSaved;
-    },
-  };
+    useRecord.setState({ data, isWritable });
+    if (fault) useStorageFault.setState(fault);
+    // Replaces the corrupt text, now copied, so that the next launch does not report it again.
+    if (fault === "corrupt") saveData(data);
+  }
+
+  async function saveData(data: TData): Promise<boolean> {
+    useRecord.setState({ data });
+    if (!useRecord.getState().isWritable) return false;
+
+    const isSaved = await writeRecord(record, data);
+    useRecord.setState({ hasFailedWrite: !isSaved });
+    if (!isSaved) useStorageFault.setState("writeFailed");
+    return isSaved;
+  }
+
+  return { useData: () => useRecord((state) => state.data), getData, loadData, saveData };
 }
