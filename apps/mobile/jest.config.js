@@ -5,6 +5,9 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/tests/support/nativeMocks.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/tests/support/nativeMocks.ts",
+      "<rootDir>/tests/support/setup.ts",
+    ],
   })),
 };

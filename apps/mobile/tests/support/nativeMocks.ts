@@ -10,3 +10,8 @@ jest.mock("expo-audio", () => {
   const player = { play: jest.fn(), seekTo: jest.fn(async () => {}) };
   return { createAudioPlayer: jest.fn(() => player), setAudioModeAsync: jest.fn(async () => {}) };
 });
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock("expo-localization", () => ({ useLocales: jest.fn() }));
