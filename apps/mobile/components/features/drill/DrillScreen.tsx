@@ -51,7 +51,7 @@ export function DrillScreen({ series }: { series: RunningSeries }): ReactNode {
   if (phase === "intro") return <LevelIntro title={title} row={series.row} />;
 
   const attempt = getCurrentAttempt(series);
-  const isInputDisabled = phase === "dealing" || phase === "revealing";
+  const isInputDisabled = isPaused || phase === "dealing" || phase === "revealing";
 
   return (
     <DrillFrame>
@@ -65,26 +65,34 @@ export function DrillScreen({ series }: { series: RunningSeries }): ReactNode {
         exerciseIndex={exerciseIndex}
         exerciseCount={exercises.length}
       />
-      {/* A paused exercise is hidden but stays mounted, which keeps a partial answer. */}
-      <View
-        style={[
-          styles.exercise,
-          isPaused && styles.hidden,
-          isInputDisabled && styles.inputDisabled,
-        ]}
-      >
-        <CorrectionSheetContext
-          value={attempt && <DrillCorrection series={series} attempt={attempt} />}
+      <View style={styles.fill}>
+        {/* Not collapsable, or each change of pointerEvents would re-parent the native views. */}
+        <View
+          collapsable={false}
+          aria-hidden={isPaused}
+          style={[styles.fill, isPaused && styles.hidden, isInputDisabled && styles.inputDisabled]}
         >
-          <ExerciseView
-            key={exerciseIndex}
-            exercise={exercises[exerciseIndex]}
-            gradeResult={attempt?.gradeResult ?? null}
-            onSubmit={submitAnswer}
-          />
-        </CorrectionSheetContext>
+          <CorrectionSheetContext
+            value={attempt && <DrillCorrection series={series} attempt={attempt} />}
+          >
+            <ExerciseView
+              key={exerciseIndex}
+              exercise={exercises[exerciseIndex]}
+              gradeResult={attempt?.gradeResult ?? null}
+              onSubmit={submitAnswer}
+            />
+          </CorrectionSheetContext>
+        </View>
+        {isPaused && (
+          <View
+            role="dialog"
+            aria-label={locale.t("drill.pausedTitle")}
+            style={StyleSheet.absoluteFill}
+          >
+            <PausedTable hasResumeButton={!isQuitSheetOpen} />
+          </View>
+        )}
       </View>
-      {isPaused && <PausedTable hasResumeButton={!isQuitSheetOpen} />}
       {isQuitSheetOpen && <QuitSheet onCancel={cancelQuit} />}
     </DrillFrame>
   );
@@ -102,7 +110,9 @@ function TimeLimitIndicator({ series }: { series: RunningSeries }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  exercise: { flex: 1 },
-  hidden: { display: "none" },
+  fill: { flex: 1 },
+  // A paused exercise stays mounted to keep a partial answer. On iOS, `display: "none"` would
+  // delete its native views, and the recreated keys would have no gesture recognizers.
+  hidden: { opacity: 0 },
   inputDisabled: { pointerEvents: "none" },
 });
