@@ -1,6 +1,6 @@
 import { PASS_ACCURACY, type SeriesRefusal, type SeriesRequest } from "@sixain/dealer-engine";
 import { router, useNavigation } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { openPaywall } from "@/components/features/paywall/paywallReason";
 import { useLocale } from "@/i18n/useLocale";
 import { useDependencies } from "@/lib/dependencies";
@@ -22,13 +22,17 @@ export function useSeriesLauncher(
   const { generateExercises } = useDependencies();
   const navigation = useNavigation();
   const [skipOffer, setSkipOffer] = useState<SkipOffer | null>(null);
+  const isStartingRef = useRef(false);
 
   async function launchSeries(request: SeriesRequest): Promise<void> {
-    // The second tap of a double tap arrives after the drill has taken focus.
-    if (!navigation.isFocused()) return;
+    // The second tap of a double tap arrives while the series starts, or after the drill has focus.
+    if (isStartingRef.current || !navigation.isFocused()) return;
+    isStartingRef.current = true;
     setSkipOffer(null);
     hideNotice();
-    const refusal = await startSeries(request, generateExercises);
+    const refusal = await startSeries(request, generateExercises).finally(() => {
+      isStartingRef.current = false;
+    });
     if (refusal) showRefusal(refusal, request);
     else router[navigationMethod]("/drill");
   }
