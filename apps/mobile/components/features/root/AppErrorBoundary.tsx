@@ -1,12 +1,22 @@
-import type { ErrorBoundaryProps } from "expo-router";
-import type { ReactNode } from "react";
-import { useEffect } from "react";
+import { CommonActions, useNavigation, useRoute } from "expo-router/react-navigation";
+import { type ReactNode, useEffect } from "react";
 import { clearSeries } from "@/stores/seriesStore";
 import { FailureScreen } from "./FailureScreen";
 
-/** `retry` mounts the root layout again, which reloads the records and opens Home. */
-export function AppErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+export function AppErrorBoundary(): ReactNode {
+  const navigation = useNavigation();
+  const { name } = useRoute();
+
   // A series left running behind this screen would time out and use the quota.
   useEffect(clearSeries, []);
-  return <FailureScreen type="unexpected" onReturnHome={retry} />;
+
+  /**
+   * Mounts the root layout again without its navigation state, which reloads the records and opens
+   * Home. The boundary's `retry` would reopen a deep link to the screen that failed.
+   */
+  function resetRootLayout(): void {
+    navigation.dispatch(CommonActions.reset({ routes: [{ name }] }));
+  }
+
+  return <FailureScreen type="unexpected" onReturnHome={resetRootLayout} />;
 }
