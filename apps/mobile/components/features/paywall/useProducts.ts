@@ -32,6 +32,9 @@ export function useProducts(): ProductsState & { reloadProducts: () => void } {
     if (!isOffline) reloadProducts();
   }, [isOffline, reloadProducts]);
 
+  // The next visit would otherwise show and announce this outcome in its first render.
+  useEffect(() => clearTransactionOutcome, []);
+
   if (isOffline) return { products, errorCode: "offline", reloadProducts };
   return { products, errorCode: products ? null : errorCode, reloadProducts };
 }
