@@ -1,7 +1,6 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import memoize from "lodash/memoize";
-import once from "lodash/once";
 import { settingsStore } from "@/stores/settingsStore";
 
 const FEEDBACK = {
@@ -17,9 +16,14 @@ const FEEDBACK = {
 };
 type FeedbackType = keyof typeof FEEDBACK;
 
-const configureAudio = once(() =>
-  setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers" }),
-);
+let isAudioConfigured = false;
+
+/** After a failure, the next call tries again. */
+async function configureAudio(): Promise<void> {
+  if (isAudioConfigured) return;
+  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers" });
+  isAudioConfigured = true;
+}
 
 const getPlayer = memoize(
   (type: FeedbackType): AudioPlayer => createAudioPlayer(FEEDBACK[type].sound),
