@@ -91,6 +91,7 @@ export type FontSizeName = keyof typeof fontSizes;
 export const motion = {
   pressedScale: 0.97,
   pressMs: 90,
+  fadeMs: 150,
   fillMs: 250,
   sheetSpring: { damping: 24, stiffness: 260, mass: 1, overshootClamping: true },
 } as const;

@@ -1,7 +1,8 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { spacing } from "@/theme/theme";
+import { colors, spacing } from "@/theme/theme";
 
 interface ScreenContentProps {
   /** Stays visible below the scrolling content. */
@@ -22,12 +23,30 @@ export function ScreenContent({
       <ScrollView tabIndex={0} contentContainerStyle={[styles.content, !footer && bottomInset]}>
         {children}
       </ScrollView>
-      {footer ? <View style={[styles.footer, bottomInset]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, bottomInset]}>
+          <LinearGradient colors={[colors.transparent, colors.page]} style={styles.fade} />
+          {footer}
+        </View>
+      ) : null}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  fade: {
+    position: "absolute",
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: "none",
+  },
 });

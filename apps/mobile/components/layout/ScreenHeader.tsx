@@ -6,6 +6,9 @@ import { useLocale } from "@/i18n/useLocale";
 import { navigateBack } from "@/lib/navigation";
 import { sizes, spacing } from "@/theme/theme";
 
+/** The header does not scroll, so a second line of title would take height from the content. */
+const TITLE_MAX_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title: string;
   leading?: ReactNode;
@@ -16,7 +19,14 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
   return (
     <View style={styles.header}>
       <View style={styles.side}>{leading}</View>
-      <AppText role="heading" size="subtitle" isBold isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        size="subtitle"
+        isBold
+        isCentered
+        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.side}>{trailing}</View>

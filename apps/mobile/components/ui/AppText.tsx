@@ -10,6 +10,11 @@ export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
 }
 
+/** As on iOS and Android, a heading grows by no more points than running text does. */
+function calculateMaxMultiplier(size: FontSizeName, maxFontScale: number): number {
+  return 1 + (maxFontScale - 1) * Math.min(1, fontSizes.subtitle / fontSizes[size]);
+}
+
 interface AppTextProps extends TextProps {
   size?: FontSizeName;
   color?: ColorName;
@@ -27,7 +32,7 @@ export function AppText({
 }: AppTextProps): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      maxFontSizeMultiplier={calculateMaxMultiplier(size, useContext(MaxFontScaleContext))}
       style={[
         styles.text,
         isBold && styles.bold,

@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   outline: { borderWidth: 1, borderColor: colors.borderStrong },
   destructive: { backgroundColor: colors.wrongSurface },
   plain: { backgroundColor: colors.transparent },
-  disabled: { backgroundColor: colors.surface },
+  disabled: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
 });

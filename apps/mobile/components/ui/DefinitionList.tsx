@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "@/lib/useIsLargeText";
 import { spacing } from "@/theme/theme";
 import { AppText } from "./AppText";
 import { ListPanel } from "./Panel";
@@ -10,12 +11,13 @@ export interface Definition {
 }
 
 export function DefinitionList({ definitions }: { definitions: readonly Definition[] }): ReactNode {
+  const isStacked = useIsLargeText();
   return (
     <ListPanel>
       {definitions.map(({ term, value }) => (
-        <View key={term} accessible style={styles.row}>
+        <View key={term} accessible style={[styles.definition, !isStacked && styles.row]}>
           <AppText>{term}</AppText>
-          <AppText isBold style={styles.value}>
+          <AppText isBold style={!isStacked && styles.value}>
             {value}
           </AppText>
         </View>
@@ -25,12 +27,7 @@ export function DefinitionList({ definitions }: { definitions: readonly Definiti
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: spacing.md,
-    rowGap: 2,
-    paddingVertical: spacing.md,
-  },
-  value: { flexGrow: 1, textAlign: "right" },
+  definition: { columnGap: spacing.md, rowGap: 2, paddingVertical: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  value: { textAlign: "right" },
 });

@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import Animated, { useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "@/i18n/useLocale";
-import { colors, sizes, spacing } from "@/theme/theme";
+import { colors, motion, sizes, spacing } from "@/theme/theme";
 import { AppText } from "./AppText";
 import { SheetSurface } from "./SheetSurface";
 
@@ -29,7 +30,8 @@ export function ModalSheet({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.backdrop, { paddingTop: top }]} onAccessibilityEscape={onDismiss}>
+      <View style={[styles.container, { paddingTop: top }]} onAccessibilityEscape={onDismiss}>
+        <Backdrop />
         <Pressable
           role="button"
           aria-label={t("common.close")}
@@ -37,7 +39,11 @@ export function ModalSheet({
           style={styles.dismissArea}
         />
         <SheetSurface key={title}>
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            bounces={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" size="heading" isBold>
               {title}
             </AppText>
@@ -54,9 +60,19 @@ export function ModalSheet({
   );
 }
 
+function Backdrop(): ReactNode {
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: motion.fadeMs }));
+  }, [opacity]);
+  return <Animated.View style={[styles.backdrop, { opacity }]} />;
+}
+
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  container: { flex: 1 },
+  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
   dismissArea: { flexGrow: 1, minHeight: sizes.touchTarget },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 });

@@ -39,7 +39,12 @@ export function PillTabs<TValue extends string>({
 
 const styles = StyleSheet.create({
   list: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
-  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: "center" },
+  touchTarget: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingVertical: 2,
+  },
   pill: { padding: spacing.sm, borderRadius: radii.round, backgroundColor: colors.surface },
   selectedPill: { backgroundColor: colors.accent },
 });

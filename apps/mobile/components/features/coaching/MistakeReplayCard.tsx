@@ -41,7 +41,7 @@ export function MistakeReplayCard({ mistakeCount, onPress }: MistakeReplayCardPr
 function CardText({ title, detail }: { title: string; detail: string }): ReactNode {
   return (
     <View style={styles.texts}>
-      <AppText size="title" isBold>
+      <AppText size="subtitle" isBold>
         {title}
       </AppText>
       <AppText size="caption" color="textMuted">

@@ -15,6 +15,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { ListPanel } from "@/components/ui/Panel";
 import { Section } from "@/components/ui/Section";
 import { useLocale } from "@/i18n/useLocale";
+import { useIsLargeText } from "@/lib/useIsLargeText";
 import { attemptsStore } from "@/stores/progressStore";
 import { colors, radii, spacing } from "@/theme/theme";
 
@@ -57,11 +58,12 @@ function TopicItem({
   onTrain: () => void;
 }): ReactNode {
   const { t, formatPercent, formatSeconds } = useLocale();
+  const isLargeText = useIsLargeText();
   const { topic, accuracy, medianMs } = statistics;
   const name = t(`topics.${topic}`);
   return (
     <View style={styles.item}>
-      <View accessible style={styles.summary}>
+      <View accessible style={[styles.summary, isLargeText && styles.fullWidth]}>
         <View style={styles.texts}>
           <AppText isBold>{name}</AppText>
           <AppText
@@ -99,6 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   summary: { flexGrow: 1, flexBasis: "60%", gap: spacing.sm },
+  fullWidth: { flexBasis: "100%" },
   texts: {
     flexDirection: "row",
     flexWrap: "wrap",

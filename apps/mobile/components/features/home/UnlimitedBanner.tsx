@@ -19,7 +19,7 @@ export function UnlimitedBanner(): ReactNode {
       colors={[colors.accentSurface, colors.surface]}
       start={[0, 0.5]}
       end={[1, 0.5]}
-      style={[styles.banner, !isLargeText && styles.row]}
+      style={[styles.banner, (isUnlimited || !isLargeText) && styles.row]}
     >
       <View accessible style={styles.texts}>
         <AppText size="title" color="accent" isBold>

@@ -22,7 +22,7 @@ export function LegalScreen({ page }: { page: "terms" | "privacy" }): ReactNode 
             <AppText role="heading" size="title" isBold>
               {title}
             </AppText>
-            <AppText size="subtitle" color="textMuted" style={styles.body}>
+            <AppText color="textMuted" style={styles.body}>
               {body}
             </AppText>
           </Panel>
@@ -34,5 +34,5 @@ export function LegalScreen({ page }: { page: "terms" | "privacy" }): ReactNode 
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  body: { lineHeight: 24 },
+  body: { lineHeight: 22 },
 });

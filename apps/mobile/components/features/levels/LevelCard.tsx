@@ -35,6 +35,7 @@ export function LevelCard({ context, level, mode, onPress }: LevelCardProps): Re
   const { status } = getLevelAccess(context, level);
   const isOpen = status === "allowed" || status === "quotaUsed";
   const isCurrent = isOpen && level === findHighestUnlockedLevel(levelProgress, game);
+  const isTagBelowName = isLargeText && status === "needsUnlimited";
   const isPassed = isPassingAccuracy(bestAccuracy);
 
   const name = t(`levels.${game}.${level}.name`);
@@ -66,25 +67,29 @@ export function LevelCard({ context, level, mode, onPress }: LevelCardProps): Re
     >
       <LevelMarker level={level} isPassed={isPassed} isCurrent={isCurrent} />
       <View style={styles.texts}>
-        <AppText size="subtitle" isBold>
-          {name}
-        </AppText>
+        <View style={[styles.line, isTagBelowName && styles.wrappingLine]}>
+          <AppText size="subtitle" isBold>
+            {name}
+          </AppText>
+          <View>
+            <AccessIndicator status={status} isCurrent={isCurrent} />
+          </View>
+        </View>
         <AppText size="caption" color="textMuted">
           {summary}
         </AppText>
-        <AppText size="caption" color={attempts > 0 ? "text" : "textMuted"}>
-          {record}
-        </AppText>
-      </View>
-      <View style={isLargeText ? styles.statusRow : styles.statusColumn}>
-        <AccessIndicator status={status} isCurrent={isCurrent} />
-        {mode === "timed" ? (
-          <AppText size="caption" color="textMuted">
-            {timeLimit}
+        <View style={styles.line}>
+          <AppText size="caption" color={attempts > 0 ? "text" : "textMuted"} style={styles.record}>
+            {record}
           </AppText>
-        ) : (
-          <Icon name="infinite" size={17} />
-        )}
+          {mode === "timed" ? (
+            <AppText size="caption" color="textMuted">
+              {timeLimit}
+            </AppText>
+          ) : (
+            <Icon name="infinite" size={17} />
+          )}
+        </View>
       </View>
     </PressablePanel>
   );
@@ -113,7 +118,6 @@ function AccessIndicator({
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.md,
@@ -122,11 +126,12 @@ const styles = StyleSheet.create({
   closedCard: { backgroundColor: colors.surfaceSunken },
   currentCard: { borderColor: colors.accent },
   texts: { flex: 1 },
-  statusColumn: { alignItems: "flex-end", gap: spacing.xs },
-  statusRow: {
-    width: "100%",
+  line: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
+    columnGap: spacing.sm,
   },
+  wrappingLine: { flexWrap: "wrap" },
+  record: { flex: 1 },
 });

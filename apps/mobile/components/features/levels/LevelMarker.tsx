@@ -5,6 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { colors, radii } from "@/theme/theme";
 
+const MARKER_MAX_FONT_SCALE = 1.4;
+
 interface LevelMarkerProps {
   level: Level;
   isPassed: boolean;
@@ -21,7 +23,12 @@ export function LevelMarker({ level, isPassed, isCurrent }: LevelMarkerProps): R
   }
   return (
     <View style={[styles.marker, isCurrent ? styles.current : styles.outlined]}>
-      <AppText size="title" color={isCurrent ? "textInverse" : "textMuted"} isBold>
+      <AppText
+        size="title"
+        color={isCurrent ? "textInverse" : "textMuted"}
+        isBold
+        maxFontSizeMultiplier={MARKER_MAX_FONT_SCALE}
+      >
         {level}
       </AppText>
     </View>
@@ -30,8 +37,8 @@ export function LevelMarker({ level, isPassed, isCurrent }: LevelMarkerProps): R
 
 const styles = StyleSheet.create({
   marker: {
-    minWidth: 42,
-    minHeight: 42,
+    width: 42,
+    height: 42,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.round,

@@ -13,7 +13,7 @@ import { useLocale } from "@/i18n/useLocale";
 import { navigateBack } from "@/lib/navigation";
 import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { useIsUnlimited } from "@/stores/accessContext";
-import { spacing } from "@/theme/theme";
+import { sizes, spacing } from "@/theme/theme";
 import { ActiveSubscription } from "./ActiveSubscription";
 import { PurchaseForm } from "./PurchaseForm";
 import type { PaywallReason } from "./paywallReason";
@@ -34,10 +34,11 @@ export function PaywallScreen({ params }: { params: PaywallReason }): ReactNode 
   return (
     <Screen background={<FeltGlow />}>
       <View style={styles.header}>
+        <View style={styles.headerCenter}>{isCompactHeight && <ChipTrio size={56} />}</View>
         <IconButton icon="close" label={t("common.close")} onPress={navigateBack} />
       </View>
       <ScreenContent>
-        <ChipTrio size={isCompactHeight ? 56 : 96} />
+        {!isCompactHeight && <ChipTrio size={96} />}
         <AppText
           role="heading"
           size={isCompactHeight ? "largeHeading" : "display"}
@@ -70,8 +71,14 @@ export function PaywallScreen({ params }: { params: PaywallReason }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: "flex-end", paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
-  benefits: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  header: { flexDirection: "row", paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  headerCenter: { flex: 1, marginLeft: sizes.touchTarget },
+  benefits: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   spaciousBenefits: { gap: spacing.md, paddingVertical: spacing.lg },
   benefit: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

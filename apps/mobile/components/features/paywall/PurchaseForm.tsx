@@ -26,25 +26,25 @@ export function PurchaseForm({ products, errorCode, onReload }: PurchaseFormProp
 
   return (
     <>
-      <BillingMessage outcome={errorCode ?? outcome} />
       {products && selectedProduct && (
-        <>
-          <PlanList
-            products={products}
-            selectedId={selectedProduct.id}
-            isDisabled={activeType !== null}
-            onSelect={setSelectedId}
-          />
-          <Button
-            label={t(`paywall.plans.${selectedProduct.period}.buy`, {
-              price: selectedProduct.formattedPrice,
-            })}
-            variant="accent"
-            isBusy={activeType === "purchase"}
-            disabled={activeType !== null || errorCode !== null}
-            onPress={() => purchaseProduct(billing, selectedProduct.id)}
-          />
-        </>
+        <PlanList
+          products={products}
+          selectedId={selectedProduct.id}
+          isDisabled={activeType !== null}
+          onSelect={setSelectedId}
+        />
+      )}
+      <BillingMessage outcome={errorCode ?? outcome} />
+      {selectedProduct && (
+        <Button
+          label={t(`paywall.plans.${selectedProduct.period}.buy`, {
+            price: selectedProduct.formattedPrice,
+          })}
+          variant="accent"
+          isBusy={activeType === "purchase"}
+          disabled={activeType !== null || errorCode !== null}
+          onPress={() => purchaseProduct(billing, selectedProduct.id)}
+        />
       )}
       {!products && !errorCode && (
         <>

@@ -84,7 +84,6 @@ export function CompletesPage(): ReactNode {
       <AppText color="textMuted">{t(`reference.${type}.summary`)}</AppText>
       <DataTable
         headers={headers}
-        headingFlex={1.4}
         rows={listCompleteGroups().map((group) => [
           formatNumberGroup(group.numbers, locale),
           formatInteger(group[type].chipCount),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { useLocale } from "@/i18n/useLocale";
 import { navigateHome } from "@/lib/navigation";
+import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { TRANSITION_MS } from "@/stores/runningSeries";
 import type { CompletedSeries } from "@/stores/seriesStore";
 import { spacing } from "@/theme/theme";
@@ -41,6 +42,7 @@ function listActions({
 
 export function ResultActions(props: ResultActionsProps): ReactNode {
   const { t } = useLocale();
+  const isCompactHeight = useIsCompactHeight();
   // A late tap on the last correction's Next button would otherwise activate one of these.
   const [isInputEnabled, setIsInputEnabled] = useState(false);
   useEffect(() => {
@@ -53,6 +55,7 @@ export function ResultActions(props: ResultActionsProps): ReactNode {
     <View style={[styles.actions, !isInputEnabled && styles.inputDisabled]}>
       <Button
         label={t(`result.actions.${primaryAction.name}`)}
+        isSmall={isCompactHeight}
         onPress={primaryAction.onPress}
         style={styles.primary}
       />
@@ -61,6 +64,7 @@ export function ResultActions(props: ResultActionsProps): ReactNode {
           key={name}
           label={t(`result.actions.${name}`)}
           variant="outline"
+          isSmall={isCompactHeight}
           onPress={onPress}
           style={styles.secondary}
         />

@@ -7,7 +7,7 @@ import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 
 const FILL_MS = 700;
 /** The ring has a fixed diameter, and its text is already large. */
-const RING_MAX_FONT_SCALE = 1.1;
+const RING_MAX_FONT_SCALE = 1;
 
 interface ScoreRingProps {
   accuracy: number;
@@ -25,7 +25,7 @@ export function ScoreRing({ accuracy, value, label }: ScoreRingProps): ReactNode
 
   return (
     <ProgressRing
-      size={isCompactHeight ? 140 : 172}
+      size={isCompactHeight ? 148 : 180}
       strokeWidth={9}
       color={isPassingAccuracy(accuracy) ? "correct" : "accent"}
       fillRatio={fillRatio}
