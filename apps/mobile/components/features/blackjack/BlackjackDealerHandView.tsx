@@ -56,7 +56,6 @@ export function BlackjackDealerHandView({
         <AnswerKey
           key={action}
           label={t(`blackjack.actions.${action}`)}
-          size="title"
           tone={tone}
           onPress={() => handleAction(action)}
           style={styles.key}
@@ -114,6 +113,7 @@ export function buildBlackjackDealerHandCorrection(
     }),
     mistakeText: mistake && t(`blackjack.mistakes.${mistake.type}`),
     explanation: <GradedLines>{lines}</GradedLines>,
+    isTall: lines.length > 2,
   };
 }
 

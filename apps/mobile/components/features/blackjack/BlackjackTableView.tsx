@@ -54,11 +54,13 @@ export function BlackjackTableView({
           <>
             <AnswerKey
               label={t("blackjack.actions.lose")}
+              size="body"
               tone="wrong"
               onPress={() => answerActiveBox({ action: "lose" })}
             />
             <AnswerKey
               label={t("blackjack.actions.push")}
+              size="body"
               tone="blackjack"
               onPress={() => answerActiveBox({ action: "push" })}
             />
@@ -69,9 +71,12 @@ export function BlackjackTableView({
     </>
   );
 
+  // A correction of several boxes lists their cards, and needs the height.
+  const isBoxVisible = !gradeResult || boxes.length === 1;
+
   function renderTable({ width, height }: AreaSize): ReactNode {
     const dealerCardWidth = Math.min(
-      height * (gradeResult ? 0.45 : 0.19),
+      height * (isBoxVisible ? 0.19 : 0.45),
       MAXIMUM_DEALER_CARD_WIDTH,
     );
     return (
@@ -84,7 +89,7 @@ export function BlackjackTableView({
         {height >= MINIMUM_INSCRIPTION_AREA_HEIGHT && (
           <FeltInscription text={t("blackjack.table.inscription")} />
         )}
-        {!gradeResult && (
+        {isBoxVisible && (
           <BoxSpot
             box={boxes[activeIndex]}
             name={boxName}
@@ -97,7 +102,10 @@ export function BlackjackTableView({
   }
 
   return (
-    <ExerciseLayout controls={controls} minimumTableHeight={MINIMUM_TABLE_HEIGHT}>
+    <ExerciseLayout
+      controls={controls}
+      minimumTableHeight={boxes.length > 1 ? MINIMUM_TABLE_HEIGHT : undefined}
+    >
       <MeasuredArea>{renderTable}</MeasuredArea>
     </ExerciseLayout>
   );

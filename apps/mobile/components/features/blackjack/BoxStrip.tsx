@@ -62,7 +62,13 @@ export function BoxStrip({ boxes, answers, activeIndex, onSelect }: BoxStripProp
             <AppText {...textProps} color="textMuted">
               {formatEuros(box.stakeCents)}
             </AppText>
-            <AppText {...textProps} isBold numberOfLines={1}>
+            <AppText
+              {...textProps}
+              isBold
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={isNarrow && styles.narrowAnswer}
+            >
               {formatShortAnswer(answer, locale)}
             </AppText>
           </TouchDownButton>
@@ -93,5 +99,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSunken,
   },
   activeBox: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
+  narrowAnswer: { letterSpacing: -0.4 },
   cards: { justifyContent: "center", marginBottom: 2 },
 });

@@ -40,6 +40,7 @@ export function buildBlackjackTableCorrection(
     expectedText: t("correction.answer", { value: expectedTexts.join(" / ") }),
     mistakeText: describeMistake(gradeResult, locale),
     explanation: <GradedLines>{lines}</GradedLines>,
+    isTall: lines.length > 3,
     calculationHints,
   };
 }

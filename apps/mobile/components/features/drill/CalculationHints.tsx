@@ -26,7 +26,7 @@ export function CalculationHints({
       {hints.map(({ method, original, simplified }) => {
         const equation = [original, simplified, evaluateExpression(simplified)]
           .map((expression) => formatExpression(expression, locale))
-          .join(" = ");
+          .join(" =\u00a0");
         return (
           <View key={equation} accessible>
             <AppText size="subtitle" isBold>

@@ -9,7 +9,7 @@ import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import type { RunningSeries } from "@/stores/runningSeries";
 import { advanceSeries, pauseAutoAdvance } from "@/stores/seriesStore";
 import type { Timer } from "@/stores/timer";
-import { colors } from "@/theme/theme";
+import { colors, spacing } from "@/theme/theme";
 import { CorrectionSheet } from "./CorrectionSheet";
 import { playFeedback } from "./feedback";
 import { useRemainingRatio } from "./useRemainingRatio";
@@ -64,7 +64,7 @@ function AutoAdvanceFill({ timer }: { timer: Timer }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
   fill: {
     position: "absolute",
     inset: 0,

@@ -6,7 +6,7 @@ import { Felt } from "@/components/features/table/Felt";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenContent } from "@/components/layout/ScreenContent";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { AppText, Overline } from "@/components/ui/AppText";
+import { AppText, MaxFontScaleContext, Overline } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { DefinitionList } from "@/components/ui/DefinitionList";
 import { IconButton } from "@/components/ui/IconButton";
@@ -49,7 +49,9 @@ export function LevelIntro({ title, row }: { title: string; row: SeriesRow }): R
               {t(`levels.${game}.${level}.intro`)}
             </AppText>
           </View>
-          <View style={styles.example}>{content.example}</View>
+          <View style={styles.example}>
+            <MaxFontScaleContext value={1}>{content.example}</MaxFontScaleContext>
+          </View>
           <AppText size="subtitle" isCentered>
             {content.exampleText}{" "}
             <AppText size="subtitle" color="accent" isBold>

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
 import { useLocale } from "@/i18n/useLocale";
 import { resumeSeries } from "@/stores/seriesStore";
-import { spacing } from "@/theme/theme";
+import { sizes, spacing } from "@/theme/theme";
 
 export function PausedTable({ hasResumeButton }: { hasResumeButton: boolean }): ReactNode {
   const { t } = useLocale();
@@ -18,7 +18,11 @@ export function PausedTable({ hasResumeButton }: { hasResumeButton: boolean }): 
         title={t("drill.pausedTitle")}
         message={t("drill.pausedMessage")}
       >
-        {hasResumeButton && <Button label={t("drill.resume")} icon="play" onPress={resumeSeries} />}
+        <View style={styles.action}>
+          {hasResumeButton && (
+            <Button label={t("drill.resume")} icon="play" onPress={resumeSeries} />
+          )}
+        </View>
       </EmptyState>
     </View>
   );
@@ -26,4 +30,5 @@ export function PausedTable({ hasResumeButton }: { hasResumeButton: boolean }): 
 
 const styles = StyleSheet.create({
   table: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: "40%" },
+  action: { minHeight: sizes.button },
 });

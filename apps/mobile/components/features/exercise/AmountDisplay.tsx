@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { type StoreApi, useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
 import { useLocale } from "@/i18n/useLocale";
-import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
-import { colors, radii, sizes, spacing } from "@/theme/theme";
+import { colors, radii, spacing } from "@/theme/theme";
+import { useKeyHeight } from "./AnswerKey";
 import { DECIMAL_POINT } from "./amountInput";
 
 interface AmountDisplayProps {
@@ -14,7 +14,7 @@ interface AmountDisplayProps {
 
 export function AmountDisplay({ textStore, unitLabel }: AmountDisplayProps): ReactNode {
   const { t, decimalSeparator } = useLocale();
-  const minHeight = useIsCompactHeight() ? sizes.touchTarget : sizes.button;
+  const minHeight = useKeyHeight();
   const amount = useStore(textStore).replace(DECIMAL_POINT, decimalSeparator);
 
   return (

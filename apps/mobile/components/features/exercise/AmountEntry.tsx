@@ -2,9 +2,11 @@ import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStore, type StoreApi } from "zustand";
 import { AmountDisplay } from "./AmountDisplay";
-import { AnswerKey, KEY_GAP, KeyRow } from "./AnswerKey";
+import { AnswerKey, KEY_GAP, KeyRow, useKeyHeight } from "./AnswerKey";
 import { type AmountKey, type AmountUnit, applyAmountKey, parseAmount } from "./amountInput";
 import { NumericKeypad } from "./NumericKeypad";
+
+const KEYPAD_ROW_COUNT = 4;
 
 /**
  * Holds the typed text outside React state: a key press renders only the display, and Submit reads
@@ -33,6 +35,8 @@ export function AmountEntry({
   extraKeys,
   onSubmit,
 }: AmountEntryProps): ReactNode {
+  // The action keys divide this height, which Yoga needs to know before it flexes them.
+  const keypadHeight = KEYPAD_ROW_COUNT * (useKeyHeight() + KEY_GAP) - KEY_GAP;
   const handleKeyPress = useCallback(
     (key: AmountKey) => textStore.setState((text) => applyAmountKey(text, key)),
     [textStore],
@@ -48,7 +52,7 @@ export function AmountEntry({
       <AmountDisplay textStore={textStore} unitLabel={unitLabel} />
       <KeyRow>
         <NumericKeypad hasDecimalKey={unit === "euros"} onKeyPress={handleKeyPress} />
-        <View style={styles.column}>
+        <View style={[styles.column, { height: keypadHeight }]}>
           {extraKeys ? <View style={styles.column}>{extraKeys}</View> : null}
           <View style={styles.column}>
             <AnswerKey label={submitLabel} tone="primary" onPress={handleSubmit} />

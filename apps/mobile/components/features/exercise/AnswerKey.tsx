@@ -8,6 +8,10 @@ import { colors, type FontSizeName, radii, sizes, type ToneName, tones } from "@
 
 export const KEY_GAP = 6;
 
+export function useKeyHeight(): number {
+  return useIsCompactHeight() ? sizes.touchTarget : sizes.button;
+}
+
 interface AnswerKeyProps extends TouchDownButtonProps {
   label: string;
   /** Shown instead of `label`. */
@@ -24,7 +28,7 @@ export function AnswerKey({
   style,
   ...buttonProps
 }: AnswerKeyProps): ReactNode {
-  const minHeight = useIsCompactHeight() ? sizes.touchTarget : sizes.button;
+  const minHeight = useKeyHeight();
   const toneColor = tone && colors[tones[tone].background];
   return (
     <TouchDownButton

@@ -1,13 +1,14 @@
 import chunk from "lodash/chunk";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "@/theme/theme";
+import { colors, type FontSizeName } from "@/theme/theme";
 import { AnswerKey, KEY_GAP, KeyRow } from "./AnswerKey";
 
 interface ChoiceGridProps<TValue> {
   label: string;
   values: readonly TValue[];
   columnCount: number;
+  size?: FontSizeName;
   selectedValue: TValue | null;
   getLabel: (value: TValue) => string;
   onSelect: (value: TValue) => void;
@@ -18,6 +19,7 @@ export function ChoiceGrid<TValue>({
   label,
   values,
   columnCount,
+  size = "body",
   selectedValue,
   getLabel,
   onSelect,
@@ -30,7 +32,7 @@ export function ChoiceGrid<TValue>({
         role="radio"
         aria-checked={isSelected}
         label={getLabel(value)}
-        size="body"
+        size={size}
         tone={isSelected ? "accent" : undefined}
         onPress={() => onSelect(value)}
         style={isSelected && styles.selectedKey}

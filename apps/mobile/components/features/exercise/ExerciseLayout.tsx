@@ -17,7 +17,7 @@ interface ExerciseLayoutProps {
 /** The felt with `children` on it, above the controls or the correction. */
 export function ExerciseLayout({
   controls,
-  minimumTableHeight = 200,
+  minimumTableHeight = 210,
   children,
 }: PropsWithChildren<ExerciseLayoutProps>): ReactNode {
   const correctionSheet = useContext(CorrectionSheetContext);

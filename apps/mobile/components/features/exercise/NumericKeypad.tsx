@@ -53,6 +53,6 @@ export const NumericKeypad = memo(function NumericKeypad({
 });
 
 const styles = StyleSheet.create({
-  keypad: { flex: 3, gap: KEY_GAP },
+  keypad: { flex: 2.5, gap: KEY_GAP },
   emptyKey: { flex: 1, borderWidth: 1, borderColor: colors.transparent },
 });

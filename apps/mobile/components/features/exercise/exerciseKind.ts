@@ -18,6 +18,8 @@ export interface CorrectionContent {
   expectedText: string;
   mistakeText: string | null;
   explanation: ReactNode;
+  /** Whether `explanation` fills a compact screen at a font scale of 1. */
+  isTall?: boolean;
   calculationHints?: readonly CalculationHint<HintMethod>[];
 }
 

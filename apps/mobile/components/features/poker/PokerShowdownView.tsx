@@ -8,10 +8,9 @@ import { SubmitKey } from "@/components/features/exercise/SubmitKey";
 import { MeasuredArea } from "@/components/features/table/MeasuredArea";
 import { TablePrompt } from "@/components/features/table/TablePrompt";
 import { useLocale } from "@/i18n/useLocale";
+import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { GradedSeat, type SeatProps, SelectableSeat } from "./Seat";
 import { ShowdownLayout } from "./ShowdownLayout";
-
-const MINIMUM_TABLE_HEIGHT = 300;
 
 export function PokerShowdownView({
   exercise,
@@ -19,6 +18,7 @@ export function PokerShowdownView({
   onSubmit,
 }: ExerciseViewProps<PokerGradeResult>): ReactNode {
   const { t } = useLocale();
+  const isCompactHeight = useIsCompactHeight();
   const [selectedSeatIndexes, setSelectedSeatIndexes] = useState<number[]>([]);
 
   function renderSeat(seat: SeatProps): ReactNode {
@@ -38,9 +38,8 @@ export function PokerShowdownView({
   return (
     <ExerciseLayout
       controls={<RankControls selectedSeatIndexes={selectedSeatIndexes} onSubmit={onSubmit} />}
-      minimumTableHeight={MINIMUM_TABLE_HEIGHT}
     >
-      <TablePrompt>{t("poker.prompt")}</TablePrompt>
+      {!(gradeResult && isCompactHeight) && <TablePrompt>{t("poker.prompt")}</TablePrompt>}
       <MeasuredArea>
         {(area) => (
           <ShowdownLayout

@@ -5,11 +5,15 @@ import type { CardEmphasis } from "@/components/features/table/CardFace";
 import { CardRow } from "@/components/features/table/CardRow";
 import { describeCards } from "@/components/features/table/cardText";
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { TouchDownButton } from "@/components/ui/TouchDownButton";
 import { useLocale } from "@/i18n/useLocale";
-import { type ColorName, colors, radii, spacing } from "@/theme/theme";
+import { colors, radii, spacing } from "@/theme/theme";
 import { describeHand, formatHandRank } from "./pokerText";
+
+const MARKER_WIDTH = 14;
+/** A longer name needs a smaller font to stay on one line in the narrowest seat. */
+const LONG_RANK_NAME_LENGTH = 14;
 
 export interface SeatProps {
   seatIndex: number;
@@ -42,11 +46,12 @@ export function SelectableSeat({
       <View aria-hidden>
         <CardRow cards={cards} cardWidth={cardWidth} isAnimated />
       </View>
-      <SeatName
-        name={name}
-        color={isSelected ? "accent" : "feltText"}
-        icon={isSelected ? "checkmark-circle" : undefined}
-      />
+      <View style={styles.name}>
+        {isSelected && <Icon name="checkmark-circle" size={MARKER_WIDTH} color="accent" />}
+        <AppText size="caption" color={isSelected ? "accent" : "feltText"}>
+          {name}
+        </AppText>
+      </View>
     </TouchDownButton>
   );
 }
@@ -68,6 +73,7 @@ export function GradedSeat({
   const locale = useLocale();
   const name = locale.t("poker.seat", { number: seatIndex + 1 });
   const hand = explanation.seats[seatIndex];
+  const rankName = formatHandRank(hand, locale);
   const isWinner = explanation.winnerIndexes.includes(seatIndex);
   const loserStatus = isSelected ? "selectedLoser" : "loser";
   const status = isWinner ? "winner" : loserStatus;
@@ -85,31 +91,29 @@ export function GradedSeat({
       })}
       style={[styles.seat, { width }, status !== "loser" && styles[status]]}
     >
-      <View aria-hidden>
-        <CardRow cards={cards} cardWidth={cardWidth} getEmphasis={getEmphasis} />
+      <View aria-hidden style={styles.gradedCards}>
+        <View style={styles.marker}>
+          {icon && <Icon name={icon} size={MARKER_WIDTH} color={color} />}
+          <AppText color={color} isBold allowFontScaling={false}>
+            {seatIndex + 1}
+          </AppText>
+        </View>
+        <CardRow
+          cards={cards}
+          cardWidth={cardWidth}
+          maxWidth={width - MARKER_WIDTH - spacing.xs - spacing.lg}
+          getEmphasis={getEmphasis}
+        />
       </View>
-      <SeatName name={name} color={color} icon={icon} />
-      <AppText size="caption" color={isWinner ? "correct" : "text"} isBold isCentered>
-        {formatHandRank(hand, locale)}
-      </AppText>
-    </View>
-  );
-}
-
-function SeatName({
-  name,
-  color,
-  icon,
-}: {
-  name: string;
-  color: ColorName;
-  icon?: IconName;
-}): ReactNode {
-  return (
-    <View style={styles.name}>
-      {icon && <Icon name={icon} size={13} color={color} />}
-      <AppText size="caption" color={color}>
-        {name}
+      <AppText
+        size={rankName.length > LONG_RANK_NAME_LENGTH ? "label" : "caption"}
+        color={isWinner ? "correct" : "text"}
+        isBold
+        isCentered
+        allowFontScaling={false}
+        style={styles.rank}
+      >
+        {rankName}
       </AppText>
     </View>
   );
@@ -128,5 +132,8 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.accent, backgroundColor: colors.accentOverlay },
   winner: { borderColor: colors.correct },
   selectedLoser: { borderColor: colors.wrong },
+  gradedCards: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  marker: { width: MARKER_WIDTH, alignItems: "center" },
+  rank: { marginTop: spacing.xs },
   name: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -38,7 +38,7 @@ export function ShowdownLayout({
     Math.floor((area.width - spacing.lg) / columnCount) - SEAT_GAP,
     MAXIMUM_SEAT_WIDTH,
   );
-  const seatTextHeight = SEAT_TEXT_LINE_HEIGHT * useFontScale() * (explanation ? 2 : 1);
+  const seatTextHeight = SEAT_TEXT_LINE_HEIGHT * useFontScale();
   const totalCardHeight =
     area.height - spacing.lg - rowCount * (SEAT_FRAME_HEIGHT + seatTextHeight);
   const cardWidth = Math.min(

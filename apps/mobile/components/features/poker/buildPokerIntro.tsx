@@ -20,7 +20,7 @@ export function buildPokerIntro(level: Level, locale: Locale): LevelIntroContent
   const explanation = explainShowdown(deal.board, deal.hands);
   return {
     example: <ShowdownExample deal={deal} explanation={explanation} />,
-    exampleText: describeDecider(explanation.decider, locale),
+    exampleText: `${describeDecider(explanation.decider, locale)}\n`,
     exampleResult: describeWinners(explanation.winnerIndexes, locale),
     rules: RULES_BY_LEVEL[level].map((rule) => ({
       term: t(`poker.rules.${rule}.term`),

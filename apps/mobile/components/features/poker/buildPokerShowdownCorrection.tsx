@@ -26,6 +26,7 @@ export function buildPokerShowdownCorrection(
     expectedText: t("correction.answer", { value: describeAnswer(expectedAnswer, locale) }),
     mistakeText: mistake && describeMistake(mistake, locale),
     explanation: <WinningHand explanation={explanation} />,
+    isTall: true,
   };
 }
 
@@ -63,7 +64,7 @@ function WinningHand({
         <CardRow
           name={locale.t("poker.bestFive")}
           cards={hand.cards}
-          cardWidth={28}
+          cardWidth={26}
           getEmphasis={(_, cardIndex) =>
             winDecider?.cardIndexes.includes(cardIndex) ? "accent" : "none"
           }
@@ -80,8 +81,8 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
-  decider: { flex: 1, textAlign: "right" },
+  decider: { flex: 1 },
 });

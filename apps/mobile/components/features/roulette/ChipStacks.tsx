@@ -8,8 +8,8 @@ const MAXIMUM_COLUMN_COUNT = 5;
 const RADIUS_X = 42;
 const RADIUS_Y = 12;
 const CHIP_THICKNESS = 6;
-const COLUMN_PITCH = 2 * RADIUS_X + 4;
-const ROW_PITCH = 2 * RADIUS_Y + 4;
+const COLUMN_PITCH = 2 * RADIUS_X + 10;
+const ROW_PITCH = 2 * RADIUS_Y + 16;
 
 /** Draws `chipCount` chips from the side, in stacks of 20, inside a square of `size`. */
 export function ChipStacks({ chipCount, size }: { chipCount: number; size: number }): ReactNode {
@@ -74,7 +74,13 @@ function Stack({ chipCount }: { chipCount: number }): ReactNode {
       <Path d={`${createEdgePath([0])}V${topY}H${-RADIUS_X}Z`} fill={colors.chipBlueEdge} />
       <Path d={createSpotPath(chipCount)} fill={colors.cardFace} />
       <Path d={createEdgePath(range(chipCount))} fill="none" stroke={colors.feltShade} />
-      <Ellipse cy={topY} rx={RADIUS_X} ry={RADIUS_Y} fill={colors.chipBlue} />
+      <Ellipse
+        cy={topY}
+        rx={RADIUS_X}
+        ry={RADIUS_Y}
+        fill={colors.chipBlue}
+        stroke={colors.feltDark}
+      />
       <Ellipse cy={topY} rx={RADIUS_X * 0.6} ry={RADIUS_Y * 0.6} fill={colors.cardFace} />
     </>
   );

@@ -9,10 +9,14 @@ import range from "lodash/range";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChoiceGrid } from "@/components/features/exercise/ChoiceGrid";
+import { MaxFontScaleContext } from "@/components/ui/AppText";
 import { useLocale } from "@/i18n/useLocale";
 import { spacing } from "@/theme/theme";
 import { describePosition } from "./betText";
 import { FULL_ROW_COUNT } from "./layoutFrame";
+
+/** Seven rows of keys have to fit on the table. */
+const PICKER_MAX_FONT_SCALE = 1.1;
 
 interface PlacementPickersProps {
   placement: Placement | null;
@@ -29,28 +33,34 @@ export function PlacementPickers({ placement, onChange }: PlacementPickersProps)
   );
 
   return (
-    <View style={styles.pickers}>
-      <ChoiceGrid
-        label={t("roulette.placement.rowPicker")}
-        values={range(FULL_ROW_COUNT)}
-        columnCount={5}
-        selectedValue={selectedRow}
-        getLabel={(row) =>
-          row === 0 ? t("roulette.placement.zeroRow") : t("roulette.placement.row", { number: row })
-        }
-        onSelect={setSelectedRow}
-      />
-      {selectedRow !== null && (
+    <MaxFontScaleContext value={PICKER_MAX_FONT_SCALE}>
+      <View style={styles.pickers}>
         <ChoiceGrid
-          label={t("roulette.placement.positionPicker")}
-          values={rowPositions}
-          columnCount={3}
-          selectedValue={placement?.position ?? null}
-          getLabel={(position) => describePosition(position, locale)}
-          onSelect={(position) => onChange(findNearestPlacement(getPositionPoint(position)))}
+          label={t("roulette.placement.rowPicker")}
+          values={range(FULL_ROW_COUNT)}
+          columnCount={5}
+          size="caption"
+          selectedValue={selectedRow}
+          getLabel={(row) =>
+            row === 0
+              ? t("roulette.placement.zeroRow")
+              : t("roulette.placement.row", { number: row })
+          }
+          onSelect={setSelectedRow}
         />
-      )}
-    </View>
+        {selectedRow !== null && (
+          <ChoiceGrid
+            label={t("roulette.placement.positionPicker")}
+            values={rowPositions}
+            columnCount={3}
+            size="caption"
+            selectedValue={placement?.position ?? null}
+            getLabel={(position) => describePosition(position, locale)}
+            onSelect={(position) => onChange(findNearestPlacement(getPositionPoint(position)))}
+          />
+        )}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -12,7 +12,7 @@ import { Chip } from "@/components/features/table/Chip";
 import { DealIn } from "@/components/features/table/DealIn";
 import { MeasuredArea } from "@/components/features/table/MeasuredArea";
 import { TablePrompt } from "@/components/features/table/TablePrompt";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, useFontScale } from "@/components/ui/AppText";
 import { type Locale, useLocale } from "@/i18n/useLocale";
 import { spacing } from "@/theme/theme";
 import { formatChips } from "./betText";
@@ -26,6 +26,7 @@ export function RouletteConversionView({
 }: ExerciseViewProps<RouletteConversionGradeResult>): ReactNode {
   const locale = useLocale();
   const { t, formatInteger, formatEuros } = locale;
+  const captionHeight = CAPTION_HEIGHT * useFontScale();
   const textStore = useAmountTextStore();
   const { kind, chipCount, chipValueCents } = exercise;
   const controls = (
@@ -45,7 +46,7 @@ export function RouletteConversionView({
       </TablePrompt>
       <MeasuredArea>
         {({ width, height }) => {
-          const size = Math.min(width * 0.38, height - CAPTION_HEIGHT);
+          const size = Math.min(width * 0.38, height - captionHeight);
           return (
             <DealIn
               accessible

@@ -88,7 +88,7 @@ const NumberGrid = memo(function NumberGrid({
             <Ellipse
               cx={x}
               cy={y}
-              rx={radiusY * 1.35}
+              rx={radiusY * 1.2}
               ry={radiusY}
               fill={NUMBER_COLORS[getNumberColor(number)]}
               stroke={colors.feltBorder}

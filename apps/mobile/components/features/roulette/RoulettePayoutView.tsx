@@ -76,6 +76,7 @@ export function buildRoulettePayoutCorrection(
         total={formatChips(explanation.payoutChips, locale)}
       />
     ),
+    isTall: lines.length > 3,
     calculationHints,
   };
 }

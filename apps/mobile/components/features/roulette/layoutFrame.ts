@@ -8,7 +8,7 @@ const EXCERPT_ROW_COUNT = 3;
 /** Space beside the grid for a chip on an outer edge, as a ratio of the cell width. */
 const SIDE_MARGIN_RATIO = 0.38;
 const VERTICAL_MARGIN = 6;
-const MAXIMUM_CHIP_SIZE = 46;
+const MAXIMUM_CHIP_SIZE = 70;
 
 /** Maps a range of the layout's rows onto a view. Lengths are in points. */
 export interface LayoutFrame extends AreaSize {
