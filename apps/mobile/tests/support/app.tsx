@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { type Exercise, type ExerciseGenerator, generateExercises } from "@sixain/dealer-engine";
 import { createSeededRandomSource } from "@sixain/dealer-engine/testing";
-import { renderRouter, screen } from "expo-router/testing-library";
+import { getMockContext, renderRouter, screen } from "expo-router/testing-library";
 import { i18n } from "@/i18n/i18n";
 import { DEFAULT_LANGUAGE } from "@/i18n/languages";
 import { DependenciesContext } from "@/lib/dependencies";
@@ -15,6 +15,10 @@ export interface LaunchOptions {
   billing?: FakeBilling;
   initialUrl?: string;
 }
+
+// Loads the routes before the first test, whose timeout a cold transform cache could exceed.
+const routeContext = getMockContext("./app");
+for (const routeKey of routeContext.keys()) routeContext(routeKey);
 
 beforeEach(async () => {
   jest.clearAllMocks();

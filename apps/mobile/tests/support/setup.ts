@@ -6,7 +6,9 @@ jest.mock("zustand", () => ({
 }));
 
 // React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 8;
+Error.stackTraceLimit = 10;
+// The preset's version is a mock, which would record each of React's many calls.
+performance.now = Date.now;
 
 const loggedMessages: string[] = [];
 
