@@ -26,7 +26,7 @@ export function createBox(cards: string, stakeCents: number, isDoubled = false):
   return { cards: parseCards(cards), stakeCents, isDoubled };
 }
 
-export function createTable(dealerCards: string, boxes: Box[]): BlackjackTableExercise {
+function createTable(dealerCards: string, boxes: Box[]): BlackjackTableExercise {
   return {
     kind: "blackjackTable",
     topic: "hardTotals",
