@@ -19,8 +19,16 @@ export const SCREEN_FLOWS = {
 // A layout event can start an animation, so the clock advances in several steps.
 const ANIMATION_STEPS_MS = [20, 20, 500];
 
+/** CSS keeps a text as wide as its longest word. Yoga, on a phone, breaks the word instead. */
+function applyYogaTextDefaults() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(":where([dir]) { min-width: 0; max-width: 100%; flex-shrink: 0 }");
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Calls `onScreen` with the name of each state of `flow`, once its animations have ended. */
 export async function runFlow(app, flow, onScreen) {
+  await app.page.addInitScript(applyYogaTextDefaults);
   for await (const [screenName, locator] of flow(app)) {
     await app.waitUntilVisible(locator.first());
     for (const durationMs of ANIMATION_STEPS_MS) await app.advanceClock(durationMs);

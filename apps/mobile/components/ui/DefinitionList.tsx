@@ -29,5 +29,5 @@ export function DefinitionList({ definitions }: { definitions: readonly Definiti
 const styles = StyleSheet.create({
   definition: { columnGap: spacing.md, rowGap: 2, paddingVertical: spacing.md },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  value: { textAlign: "right" },
+  value: { flexShrink: 0, maxWidth: "55%", textAlign: "right" },
 });

@@ -64,21 +64,20 @@ function TopicItem({
   return (
     <View style={styles.item}>
       <View accessible style={[styles.summary, isLargeText && styles.fullWidth]}>
-        <View style={styles.texts}>
-          <AppText isBold>{name}</AppText>
-          <AppText
-            size="caption"
-            color="textMuted"
-          >{`${formatPercent(accuracy)} · ${formatSeconds(medianMs)}`}</AppText>
-        </View>
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.fill,
-              isPassingAccuracy(accuracy) && styles.passingFill,
-              { width: `${accuracy * 100}%` },
-            ]}
-          />
+        <AppText isBold>{name}</AppText>
+        <View style={styles.result}>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.fill,
+                isPassingAccuracy(accuracy) && styles.passingFill,
+                { width: `${accuracy * 100}%` },
+              ]}
+            />
+          </View>
+          <AppText size="caption" color="textMuted" style={styles.figures}>
+            {`${formatPercent(accuracy)} · ${formatSeconds(medianMs)}`}
+          </AppText>
         </View>
       </View>
       <Button
@@ -102,14 +101,9 @@ const styles = StyleSheet.create({
   },
   summary: { flexGrow: 1, flexBasis: "60%", gap: spacing.sm },
   fullWidth: { flexBasis: "100%" },
-  texts: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
-  track: { height: 4, borderRadius: radii.round, backgroundColor: colors.border },
+  result: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  figures: { minWidth: 76, textAlign: "right" },
+  track: { flex: 1, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
   fill: { height: "100%", borderRadius: radii.round, backgroundColor: colors.wrong },
   passingFill: { backgroundColor: colors.correct },
 });

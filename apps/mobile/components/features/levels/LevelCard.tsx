@@ -35,7 +35,6 @@ export function LevelCard({ context, level, mode, onPress }: LevelCardProps): Re
   const { status } = getLevelAccess(context, level);
   const isOpen = status === "allowed" || status === "quotaUsed";
   const isCurrent = isOpen && level === findHighestUnlockedLevel(levelProgress, game);
-  const isTagBelowName = isLargeText && status === "needsUnlimited";
   const isPassed = isPassingAccuracy(bestAccuracy);
 
   const name = t(`levels.${game}.${level}.name`);
@@ -58,6 +57,11 @@ export function LevelCard({ context, level, mode, onPress }: LevelCardProps): Re
     isPassed && t("levelSelect.passed"),
     t(`levelSelect.access.${status}`),
   ];
+  const accessIndicator = (
+    <View style={styles.indicator}>
+      <AccessIndicator status={status} isCurrent={isCurrent} />
+    </View>
+  );
 
   return (
     <PressablePanel
@@ -67,13 +71,11 @@ export function LevelCard({ context, level, mode, onPress }: LevelCardProps): Re
     >
       <LevelMarker level={level} isPassed={isPassed} isCurrent={isCurrent} />
       <View style={styles.texts}>
-        <View style={[styles.line, isTagBelowName && styles.wrappingLine]}>
+        <View style={styles.line}>
           <AppText size="subtitle" isBold>
             {name}
           </AppText>
-          <View>
-            <AccessIndicator status={status} isCurrent={isCurrent} />
-          </View>
+          {!isLargeText && accessIndicator}
         </View>
         <AppText size="caption" color="textMuted">
           {summary}
@@ -90,6 +92,7 @@ export function LevelCard({ context, level, mode, onPress }: LevelCardProps): Re
             <Icon name="infinite" size={17} />
           )}
         </View>
+        {isLargeText && accessIndicator}
       </View>
     </PressablePanel>
   );
@@ -132,6 +135,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  wrappingLine: { flexWrap: "wrap" },
+  indicator: { alignItems: "flex-end" },
   record: { flex: 1 },
 });
