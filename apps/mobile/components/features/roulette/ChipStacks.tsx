@@ -8,6 +8,8 @@ const MAXIMUM_COLUMN_COUNT = 5;
 const RADIUS_X = 42;
 const RADIUS_Y = 12;
 const CHIP_THICKNESS = 6;
+/** Separates a stack from the one behind it. */
+const OUTLINE_WIDTH = 5;
 const COLUMN_PITCH = 2 * RADIUS_X + 10;
 const ROW_PITCH = 2 * RADIUS_Y + 16;
 
@@ -16,8 +18,8 @@ export function ChipStacks({ chipCount, size }: { chipCount: number; size: numbe
   const stackCount = Math.ceil(chipCount / CHIPS_PER_STACK);
   const columnCount = Math.min(Math.ceil(Math.sqrt(stackCount)), MAXIMUM_COLUMN_COUNT);
   const rowCount = Math.ceil(stackCount / columnCount);
-  const top = -CHIPS_PER_STACK * CHIP_THICKNESS - RADIUS_Y;
-  const bottom = (rowCount - 1) * ROW_PITCH + RADIUS_Y;
+  const top = -CHIPS_PER_STACK * CHIP_THICKNESS - RADIUS_Y - OUTLINE_WIDTH;
+  const bottom = (rowCount - 1) * ROW_PITCH + RADIUS_Y + OUTLINE_WIDTH;
 
   return (
     <Svg
@@ -69,18 +71,15 @@ function createSpotPath(chipCount: number): string {
 
 function Stack({ chipCount }: { chipCount: number }): ReactNode {
   const topY = -chipCount * CHIP_THICKNESS;
+  const sidePath = `${createEdgePath([0])}V${topY}H${-RADIUS_X}Z`;
   return (
     <>
-      <Path d={`${createEdgePath([0])}V${topY}H${-RADIUS_X}Z`} fill={colors.chipBlueEdge} />
+      <Path d={sidePath} fill="none" stroke={colors.feltDark} strokeWidth={OUTLINE_WIDTH} />
+      <Ellipse cy={topY - OUTLINE_WIDTH} rx={RADIUS_X} ry={RADIUS_Y} fill={colors.feltDark} />
+      <Path d={sidePath} fill={colors.chipBlueEdge} />
       <Path d={createSpotPath(chipCount)} fill={colors.cardFace} />
       <Path d={createEdgePath(range(chipCount))} fill="none" stroke={colors.feltShade} />
-      <Ellipse
-        cy={topY}
-        rx={RADIUS_X}
-        ry={RADIUS_Y}
-        fill={colors.chipBlue}
-        stroke={colors.feltDark}
-      />
+      <Ellipse cy={topY} rx={RADIUS_X} ry={RADIUS_Y} fill={colors.chipBlue} />
       <Ellipse cy={topY} rx={RADIUS_X * 0.6} ry={RADIUS_Y * 0.6} fill={colors.cardFace} />
     </>
   );
