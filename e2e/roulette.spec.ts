@@ -84,6 +84,18 @@ test("a double tap on Submit records one attempt and keeps its correction", asyn
   await expect(page.getByRole("progressbar")).toHaveAttribute("aria-valuenow", "1");
 });
 
+test("a double tap on Keep open keeps the correction", async ({ app, page }) => {
+  await answerExercise(app);
+  const { x, y } = await readCenterPoint(app.getControl("Keep open"));
+
+  await page.touchscreen.tap(x, y);
+  await app.advanceClock(150);
+  await page.touchscreen.tap(x, y);
+  await app.advanceClock();
+
+  await expect(app.getCorrection()).toBeVisible();
+});
+
 test("a correction advances by itself after 1.5 s", async ({ app, page }) => {
   await app.typeAmount(1);
   await app.tapKey("Submit");
@@ -147,4 +159,13 @@ test("a hidden page resumes with its remaining time and typed digits", async ({ 
 
   await expect(app.getControl("18 seconds left", "timer")).toBeVisible();
   await expect(page.getByRole("status")).toHaveAccessibleName("Your answer: 12, chips");
+});
+
+test("a series left through the history does not time out unseen", async ({ app, page }) => {
+  await page.goBack();
+  await app.waitUntilVisible(app.getLevelCard(1));
+
+  await app.advanceClock(240_000);
+
+  await expect(app.getText("3 of 3 free today")).toBeVisible();
 });

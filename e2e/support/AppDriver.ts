@@ -6,6 +6,9 @@ const TRANSITION_MS = 300;
 
 /** Operates the app by touch. The page's clock is frozen, and advances only on request. */
 export class AppDriver {
+  readonly page;
+  readonly t;
+
   constructor(page, language) {
     this.page = page;
     this.t = createTranslator(language);
@@ -13,7 +16,7 @@ export class AppDriver {
 
   /** `options` are the dev entry's launch options. */
   async launch(options = {}, path = "/") {
-    await this.page.goto(`${path}?${new URLSearchParams({ seed: 1, menu: "off", ...options })}`);
+    await this.page.goto(`${path}?${new URLSearchParams({ seed: "1", menu: "off", ...options })}`);
     await this.waitUntilVisible(this.page.getByRole("heading").first());
   }
 

@@ -17,14 +17,14 @@ export function createTranslator(language) {
 
 /** Returns the cards that `label` names, in order, in the notation "As". */
 export function parseCardNames(label, t) {
-  const matches = [];
+  const matches: { card: string; offset: number }[] = [];
   for (const rank of "23456789TJQKA") {
     for (const suit of "shdc") {
       const name = t("cards.name", {
         rank: t(`cards.ranks.${rank}`),
         suit: t(`cards.suits.${suit}`),
       });
-      for (const match of label.matchAll(new RegExp(name, "g")))
+      for (const match of label.matchAll(new RegExp(`\\b${name}`, "g")))
         matches.push({ card: rank + suit, offset: match.index });
     }
   }

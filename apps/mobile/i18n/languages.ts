@@ -1,5 +1,5 @@
 export const LANGUAGES = ["en", "fr", "it", "es", "de"] as const;
-export type Language = (typeof LANGUAGES)[number];
+type Language = (typeof LANGUAGES)[number];
 
 export const LANGUAGE_SETTINGS = ["system", ...LANGUAGES] as const;
 export type LanguageSetting = (typeof LANGUAGE_SETTINGS)[number];

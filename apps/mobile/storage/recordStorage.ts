@@ -13,7 +13,7 @@ export interface RecordDefinition<TData> {
 
 export type ReadFault = "readFailed" | "newerVersion" | "corrupt";
 
-export interface ReadResult<TData> {
+interface ReadResult<TData> {
   data: TData;
   fault: ReadFault | null;
   /** `false` when a write would destroy stored text that a later launch might read. */

@@ -129,7 +129,8 @@ function recordAttempt(series: RunningSeries, answer: Answer | null, elapsedMs: 
 export function pauseAutoAdvance(): void {
   const series = getSeries();
   if (series?.phase !== "revealing" && series?.phase !== "correction") return;
-  setSeries(enterPhase({ ...series, isAutoAdvancePaused: true }, series.phase));
+  // Next expands over Keep open, so input is disabled again for the second tap of a double tap.
+  setSeries(enterPhase({ ...series, isAutoAdvancePaused: true }, "revealing"));
 }
 
 export function advanceSeries(): void {

@@ -14,7 +14,7 @@ const LABEL_COLORS = {
   disabled: "textMuted",
 } as const satisfies Record<string, ColorName>;
 
-export interface ButtonProps extends Omit<PressableScaleProps, "children"> {
+interface ButtonProps extends Omit<PressableScaleProps, "children"> {
   label: string;
   variant?: Exclude<keyof typeof LABEL_COLORS, "disabled">;
   icon?: IconName;

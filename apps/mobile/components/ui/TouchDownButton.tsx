@@ -1,7 +1,11 @@
 import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useLatestCallback } from "@/lib/useLatestCallback";
+
+// TalkBack activates through this action. VoiceOver uses onAccessibilityTap, and would read the
+// action's untranslated name.
+const ACCESSIBILITY_ACTIONS = Platform.select({ android: [{ name: "activate" }] });
 
 export interface TouchDownButtonProps extends ViewProps {
   onPress: () => void;
@@ -31,9 +35,8 @@ export function TouchDownButton({ onPress, style, ...viewProps }: TouchDownButto
       <View
         accessible
         role="button"
-        // VoiceOver activates through onAccessibilityTap, and TalkBack through the action.
         onAccessibilityTap={onPress}
-        accessibilityActions={[{ name: "activate" }]}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onPress}
         style={[style, isPressed && styles.pressed]}
         {...viewProps}

@@ -25,7 +25,7 @@ import {
 import type { BlackjackMistake } from "./mistakes";
 import { createDealerHandSignature } from "./signatures";
 
-const INITIAL_CARD_COUNT = 2;
+export const INITIAL_CARD_COUNT = 2;
 
 export const blackjackDealerHandSchema = baseExerciseSchema.extend({
   kind: z.literal("blackjackDealerHand"),

@@ -4,8 +4,8 @@ export { type DealerAction, shouldDealerDraw } from "./dealerAction";
 export {
   type BlackjackDealerHandExercise,
   type BlackjackDealerHandGradeResult,
-  type DealerHandStep,
   gradeBlackjackDealerHand,
+  INITIAL_CARD_COUNT,
   isDealerHandAnswerComplete,
 } from "./dealerHandExercise";
 export {
@@ -15,9 +15,8 @@ export {
   blackjackExerciseSchemas,
 } from "./exercise";
 export { type BoxAnswer, getExpectedBoxAnswer } from "./gradeBox";
-export { calculateHandTotal, type HandTotal, isBlackjack } from "./hand";
+export { calculateHandTotal, type HandTotal } from "./hand";
 export { BLACKJACK_LEVEL_EXAMPLES } from "./levelExamples";
-export type { BlackjackMistakeType } from "./mistakes";
 export {
   type BlackjackPayoutExercise,
   type BlackjackPayoutGradeResult,
@@ -25,10 +24,8 @@ export {
 } from "./payoutExercise";
 export {
   type BoxExplanation,
-  type BoxOutcome,
   calculateBlackjackPayoutCents,
   explainBox,
-  type SettlementReason,
   settleBox,
 } from "./settlement";
 export { BLACKJACK_SYLLABUS } from "./syllabus";

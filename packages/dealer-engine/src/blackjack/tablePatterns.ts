@@ -35,7 +35,7 @@ export interface BoxPattern extends HandPattern {
   matchesBox?(box: BoxHand, dealerCards: readonly PlayingCard[]): boolean;
 }
 
-export interface TablePattern {
+interface TablePattern {
   feature: Feature;
   /** Dealt first, so every hand that it matches must leave `boxes` possible. */
   dealer: HandPattern;

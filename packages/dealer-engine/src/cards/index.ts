@@ -1,5 +1,4 @@
 export {
-  type CardRank,
   FULL_DECK,
   getCardRank,
   getCardSuit,

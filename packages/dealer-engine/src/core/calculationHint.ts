@@ -37,6 +37,12 @@ export function createOperation(
   return { left, operator, right };
 }
 
+/** Returns the operands from left to right. */
+export function listOperands(expression: Expression): Operand[] {
+  if ("value" in expression) return [expression];
+  return [...listOperands(expression.left), ...listOperands(expression.right)];
+}
+
 /** The result is in cents when any operand is. */
 export function evaluateExpression(expression: Expression): Operand {
   if ("value" in expression) return expression;

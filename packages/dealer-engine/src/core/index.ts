@@ -2,7 +2,7 @@ export {
   type CalculationHint,
   type Expression,
   evaluateExpression,
-  type Operand,
+  listOperands,
   type Operator,
 } from "./calculationHint";
 export {

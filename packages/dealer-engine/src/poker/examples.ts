@@ -44,7 +44,7 @@ export const TIE_BREAK_EXAMPLE_IDS = [
   "counterfeitedPair",
   "suitsAreEqual",
 ] as const;
-export type TieBreakExampleId = (typeof TIE_BREAK_EXAMPLE_IDS)[number];
+type TieBreakExampleId = (typeof TIE_BREAK_EXAMPLE_IDS)[number];
 
 export const TIE_BREAK_EXAMPLES: Record<TieBreakExampleId, ShowdownDeal> = {
   kickerDecides: parseDeal("Ks 9d 6c 4h 2s | Kh Ac | Kd Qs"),

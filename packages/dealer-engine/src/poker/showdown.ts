@@ -10,7 +10,7 @@ export interface ShowdownDeal {
 }
 
 /** Each reason describes the winners only. The first that applies is used. */
-export type SplitReason =
+type SplitReason =
   /** The best five of every winner are the board, so every seat splits. */
   | "boardPlays"
   /** The winners hold the same two ranks. */

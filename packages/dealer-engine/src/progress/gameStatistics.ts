@@ -2,7 +2,7 @@ import sumBy from "lodash/sumBy";
 import type { GameId, Level } from "../core/games";
 import { findHighestUnlockedLevel, type LevelProgress } from "./levelProgress";
 
-export interface GameStatistics {
+interface GameStatistics {
   levelReached: Level;
   /** `null` until a timed series is completed. */
   totals: { successRate: number; averageMs: number; bestScore: number } | null;

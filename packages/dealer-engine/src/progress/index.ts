@@ -6,7 +6,7 @@ export {
   type ProductId,
   type StoreEntitlement,
 } from "./entitlement";
-export { calculateGameStatistics, type GameStatistics } from "./gameStatistics";
+export { calculateGameStatistics } from "./gameStatistics";
 export {
   type AttemptRow,
   completeSeriesRow,

@@ -13,7 +13,7 @@ interface BetTotals {
   payoutChips: number;
 }
 
-export interface CompleteGroup {
+interface CompleteGroup {
   numbers: number[];
   complete: BetTotals;
   fullComplete: BetTotals;

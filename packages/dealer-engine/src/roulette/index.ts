@@ -3,7 +3,6 @@ export {
   BET_POSITIONS,
   type BetKind,
   type BetPosition,
-  isSamePosition,
   listBetPositions,
 } from "./betPositions";
 export {
@@ -12,11 +11,9 @@ export {
   createPayoutLine,
   listPayoutLines,
   ODDS_BY_BET_KIND,
-  type PayoutLine,
 } from "./bets";
 export { COMMON_PICTURE_NUMBER, listCommonPictures } from "./commonPictures";
 export {
-  type CompleteGroup,
   createCompleteBets,
   createFullCompleteBets,
   listCompleteGroups,
@@ -37,7 +34,6 @@ export {
   findNearestPlacement,
   getNumberCell,
   getPositionPoint,
-  type LayoutEdge,
   type LayoutPoint,
   type Placement,
 } from "./layoutGeometry";

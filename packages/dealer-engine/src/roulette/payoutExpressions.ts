@@ -1,4 +1,9 @@
-import { createCount, createOperation, type Expression } from "../core/calculationHint";
+import {
+  createCount,
+  createOperation,
+  type Expression,
+  listOperands,
+} from "../core/calculationHint";
 import type { PayoutLine } from "./bets";
 
 /** Omits a `multiplier` of 1. */
@@ -17,6 +22,5 @@ export function createSum(terms: readonly Expression[]): Expression {
 }
 
 export function countOperands(expression: Expression): number {
-  if ("value" in expression) return 1;
-  return countOperands(expression.left) + countOperands(expression.right);
+  return listOperands(expression).length;
 }

@@ -1,6 +1,7 @@
 import {
   type BlackjackDealerHandGradeResult,
   type DealerAction,
+  INITIAL_CARD_COUNT,
   isDealerHandAnswerComplete,
 } from "@sixain/dealer-engine";
 import { type ReactNode, useEffect, useState } from "react";
@@ -22,7 +23,6 @@ import { formatHandTotal } from "./blackjackText";
 import { FeltInscription } from "./FeltInscription";
 import { GradedLine, GradedLines } from "./GradedLine";
 
-const INITIAL_CARD_COUNT = 2;
 const MAXIMUM_CARD_WIDTH = 92;
 
 const ACTION_KEYS: readonly { action: DealerAction; tone: ToneName }[] = [
@@ -94,6 +94,8 @@ export function buildBlackjackDealerHandCorrection(
   const { t } = locale;
   const { exercise, answer, expectedAnswer, explanation, mistake } = gradeResult;
   const formatAction = (action: DealerAction): string => t(`blackjack.actions.${action}`);
+  // The step of the wrong action, or else the last step.
+  const decisiveIndex = (answer ?? expectedAnswer).actions.length - 1;
   const lines = explanation.steps.map((step) => (
     <GradedLine
       key={step.cardCount}
@@ -107,9 +109,9 @@ export function buildBlackjackDealerHandCorrection(
   return {
     title: t("blackjack.dealerHand.title"),
     answerText:
-      answer && t("correction.youSaid", { value: answer.actions.map(formatAction).join(", ") }),
+      answer && t("correction.youSaid", { value: formatAction(answer.actions[decisiveIndex]) }),
     expectedText: t("correction.answer", {
-      value: expectedAnswer.actions.map(formatAction).join(", "),
+      value: formatAction(expectedAnswer.actions[decisiveIndex]),
     }),
     mistakeText: mistake && t(`blackjack.mistakes.${mistake.type}`),
     explanation: <GradedLines>{lines}</GradedLines>,

@@ -1,4 +1,5 @@
 import { type ReactNode, useId } from "react";
+import { View } from "react-native";
 import Svg, { Defs, Path, Text, TextPath } from "react-native-svg";
 import { colors, fontFamilies } from "@/theme/theme";
 
@@ -12,21 +13,23 @@ const ARC_CAPACITY = 500;
 export function FeltInscription({ text }: { text: string }): ReactNode {
   const pathId = useId();
   return (
-    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-      <Defs>
-        <Path id={pathId} d={`M0 8Q${WIDTH / 2} 56 ${WIDTH} 8`} />
-      </Defs>
-      <Text
-        fontFamily={fontFamilies.bold}
-        fontSize={Math.min(MAXIMUM_FONT_SIZE, ARC_CAPACITY / text.length)}
-        letterSpacing={1}
-        fill={colors.feltLine}
-        textAnchor="middle"
-      >
-        <TextPath href={`#${pathId}`} startOffset="50%">
-          {text.toUpperCase()}
-        </TextPath>
-      </Text>
-    </Svg>
+    <View aria-hidden>
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Defs>
+          <Path id={pathId} d={`M0 8Q${WIDTH / 2} 56 ${WIDTH} 8`} />
+        </Defs>
+        <Text
+          fontFamily={fontFamilies.bold}
+          fontSize={Math.min(MAXIMUM_FONT_SIZE, ARC_CAPACITY / text.length)}
+          letterSpacing={1}
+          fill={colors.feltLine}
+          textAnchor="middle"
+        >
+          <TextPath href={`#${pathId}`} startOffset="50%">
+            {text.toUpperCase()}
+          </TextPath>
+        </Text>
+      </Svg>
+    </View>
   );
 }

@@ -13,7 +13,8 @@ export function formatHandTotal(
   { total, isSoft }: HandTotal,
   { t, formatInteger }: Locale,
 ): string {
-  return isSoft ? t("blackjack.softTotal", { total }) : formatInteger(total);
+  // Dealers never call 21 soft.
+  return isSoft && total < 21 ? t("blackjack.softTotal", { total }) : formatInteger(total);
 }
 
 export function formatBoxAnswer(answer: BoxAnswer, { t, formatEuros }: Locale): string {
@@ -33,15 +34,16 @@ export function describeSettlement(
   });
 }
 
-/** "15 + 7.50" for a payout above the stake, and otherwise `null`. */
+/** "1:1 on €15" or "15 + 7.50" for a winning box, and otherwise `null`. */
 export function formatPayoutSum(
   { box, payoutCents }: BoxExplanation,
-  { formatCents }: Locale,
+  { t, formatCents, formatEuros }: Locale,
 ): string | null {
+  if (payoutCents === 0) return null;
   const excessCents = payoutCents - box.stakeCents;
-  return excessCents > 0
-    ? `${formatCents(box.stakeCents)}\u00a0+\u00a0${formatCents(excessCents)}`
-    : null;
+  if (excessCents === 0)
+    return t("blackjack.table.evenMoney", { amount: formatEuros(box.stakeCents) });
+  return `${formatCents(box.stakeCents)}\u00a0+\u00a0${formatCents(excessCents)}`;
 }
 
 /** "ace of spades, king of hearts, stake €15". */

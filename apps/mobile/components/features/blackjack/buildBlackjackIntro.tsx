@@ -12,7 +12,7 @@ import { DealerCards } from "./DealerCards";
 import { describeHouseRules, type HouseRule } from "./houseRules";
 
 const RULES_BY_LEVEL: Record<Level, readonly HouseRule[]> = {
-  1: ["higherTotal", "equalTotal", "lowerTotal", "dealerDraws"],
+  1: ["higherTotal", "equalTotal", "lowerTotal", "dealerDraws", "dealerStands", "dealerBusts"],
   2: ["ace", "dealerStands", "lowerTotal"],
   3: ["blackjackAgainst21", "bothBust", "blackjack"],
   4: ["double", "ace"],

@@ -13,6 +13,7 @@ export const HOUSE_RULES = [
   "ace",
   "dealerDraws",
   "dealerStands",
+  "dealerBusts",
 ] as const;
 export type HouseRule = (typeof HOUSE_RULES)[number];
 

@@ -5,6 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Panel, PressablePanel } from "@/components/ui/Panel";
 import { useLocale } from "@/i18n/useLocale";
+import { useIsUnlimited } from "@/stores/accessContext";
 import { spacing } from "@/theme/theme";
 
 interface MistakeReplayCardProps {
@@ -14,6 +15,7 @@ interface MistakeReplayCardProps {
 
 export function MistakeReplayCard({ mistakeCount, onPress }: MistakeReplayCardProps): ReactNode {
   const { t } = useLocale();
+  const isUnlimited = useIsUnlimited();
   if (mistakeCount === 0) {
     return (
       <Panel accessible style={styles.card}>
@@ -31,7 +33,7 @@ export function MistakeReplayCard({ mistakeCount, onPress }: MistakeReplayCardPr
       </IconTile>
       <CardText
         title={t("coaching.mistakesToReplay", { count: mistakeCount })}
-        detail={t("coaching.replayDetail")}
+        detail={isUnlimited ? t("coaching.replayDetail") : t("coaching.replayDetailFree")}
       />
       <Icon name="chevron-forward" />
     </PressablePanel>

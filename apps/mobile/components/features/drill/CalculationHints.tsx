@@ -1,4 +1,4 @@
-import { evaluateExpression } from "@sixain/dealer-engine";
+import { evaluateExpression, listOperands } from "@sixain/dealer-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CorrectionContent } from "@/components/features/exercise/exerciseKind";
@@ -8,6 +8,8 @@ import { InsetPanel } from "@/components/ui/Panel";
 import { formatExpression } from "@/i18n/formatExpression";
 import { useLocale } from "@/i18n/useLocale";
 import { colors, spacing } from "@/theme/theme";
+
+const MAXIMUM_ORIGINAL_OPERAND_COUNT = 3;
 
 export function CalculationHints({
   hints,
@@ -24,7 +26,14 @@ export function CalculationHints({
         <Overline color="accent">{locale.t("correction.shortcut")}</Overline>
       </View>
       {hints.map(({ method, original, simplified }) => {
-        const equation = [original, simplified, evaluateExpression(simplified)]
+        // The correction already lists the terms of a long sum.
+        const isOriginalShown = listOperands(original).length <= MAXIMUM_ORIGINAL_OPERAND_COUNT;
+        const [firstOperand] = listOperands(simplified);
+        const equation = [
+          ...(isOriginalShown ? [original] : []),
+          simplified,
+          evaluateExpression(simplified),
+        ]
           .map((expression) => formatExpression(expression, locale))
           .join(" =\u00a0");
         return (
@@ -33,7 +42,7 @@ export function CalculationHints({
               {equation}
             </AppText>
             <AppText size="caption" color="textMuted">
-              {locale.t(`hints.${method}`)}
+              {locale.t(`hints.${method}`, { value: formatExpression(firstOperand, locale) })}
             </AppText>
           </View>
         );

@@ -33,7 +33,12 @@ export function DrillCorrection({
   }, [isScreenReaderEnabled]);
 
   return (
-    <CorrectionSheet attempt={attempt} isExpanded={isAutoAdvancePaused} onPress={advanceSeries}>
+    <CorrectionSheet
+      attempt={attempt}
+      isExpanded={isAutoAdvancePaused}
+      // After a timeout the learner may still be typing, so only Next advances.
+      onPress={attempt.gradeResult.answer ? advanceSeries : undefined}
+    >
       {!isAutoAdvancePaused && (
         <Button
           label={t("correction.keepOpen")}

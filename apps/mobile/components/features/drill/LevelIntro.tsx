@@ -23,7 +23,9 @@ export function LevelIntro({ title, row }: { title: string; row: SeriesRow }): R
   const footer = (
     <>
       <AppText color="textMuted" isCentered>
-        {t(`intro.${mode}`, { total, time: formatWholeSeconds(getTargetMs(level)) })}
+        {mode === "timed"
+          ? t("intro.timed", { context: game, total, time: formatWholeSeconds(getTargetMs(level)) })
+          : t("intro.practice", { total })}
       </AppText>
       <Button label={t("intro.start")} onPress={dismissLevelIntro} />
     </>

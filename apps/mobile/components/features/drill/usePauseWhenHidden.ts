@@ -1,12 +1,11 @@
-import { useNavigation } from "expo-router";
-import { useEffect } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
 import { useAppStateChange } from "@/lib/useAppStateChange";
 import { pauseSeries } from "@/stores/seriesStore";
 
-/** Pauses the series when the app leaves the foreground or a deep link covers the drill. */
+/** Pauses the series when the app leaves the foreground, or the drill loses focus or unmounts. */
 export function usePauseWhenHidden(): void {
-  const navigation = useNavigation();
-  useEffect(() => navigation.addListener("blur", pauseSeries), [navigation]);
+  useFocusEffect(useCallback(() => pauseSeries, []));
   useAppStateChange((status) => {
     if (status !== "active") pauseSeries();
   });

@@ -5,11 +5,11 @@ import {
   getNumberCell,
   getPositionPoint,
   listCommonPictures,
-  listPayoutLines,
 } from "@sixain/dealer-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { describePicture } from "@/components/features/roulette/betText";
 import { Chip } from "@/components/features/table/Chip";
 import { AppText } from "@/components/ui/AppText";
 import { useLocale } from "@/i18n/useLocale";
@@ -25,20 +25,17 @@ const GRID_PATH = [MARGIN, MARGIN + CELL_SIZE]
   .join("");
 
 export function PicturesPage(): ReactNode {
-  const { t, formatInteger } = useLocale();
+  const locale = useLocale();
   return (
     <PanelGrid>
       {listCommonPictures().map((bets) => {
-        const payout = formatInteger(calculatePayoutChips(bets));
-        const terms = listPayoutLines(bets).map(
-          (line) => `${line.chipCount} × ${t(`roulette.betsInSentence.${line.betKind}`)}`,
-        );
+        const payout = locale.formatInteger(calculatePayoutChips(bets));
         return (
           <FeltPanel
             key={payout}
             accessible
             role="img"
-            aria-label={`${terms.join(" + ")} = ${payout}`}
+            aria-label={`${describePicture(bets, locale)} = ${payout}`}
             illustration={<Picture bets={bets} />}
             style={styles.panel}
           >

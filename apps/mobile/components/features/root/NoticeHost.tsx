@@ -6,13 +6,15 @@ import { Banner, type BannerProps } from "@/components/ui/Banner";
 import { i18n } from "@/i18n/i18n";
 import { type NoticeType, showNotice } from "@/lib/notices";
 import { useStorageFault } from "@/stores/recordStore";
-import { sizes, spacing } from "@/theme/theme";
+import { colors, radii, sizes, spacing } from "@/theme/theme";
 
 function createNoticeRenderer(appearance: Omit<BannerProps, "message">): ToastConfig[string] {
   return ({ text1, isVisible }) =>
     text1 ? (
       <View aria-hidden={!isVisible} style={styles.notice}>
-        <Banner message={text1} {...appearance} />
+        <View style={styles.shadow}>
+          <Banner message={text1} {...appearance} />
+        </View>
       </View>
     ) : null;
 }
@@ -37,5 +39,12 @@ export function NoticeHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { width: "100%", maxWidth: sizes.contentMaxWidth, paddingHorizontal: spacing.lg },
+  shadow: { borderRadius: radii.card, boxShadow: `0 4px 20px 8px ${colors.page}` },
+  // A notice covers the header, whose buttons must still receive taps.
+  notice: {
+    pointerEvents: "none",
+    width: "100%",
+    maxWidth: sizes.contentMaxWidth,
+    paddingHorizontal: spacing.lg,
+  },
 });

@@ -23,7 +23,6 @@ export function ChipStacks({ chipCount, size }: { chipCount: number; size: numbe
 
   return (
     <Svg
-      aria-hidden
       width={size}
       height={size}
       viewBox={`${-COLUMN_PITCH / 2} ${top} ${columnCount * COLUMN_PITCH} ${bottom - top}`}

@@ -44,19 +44,21 @@ export function RouletteLayout({
   const color = colors[highlightColor];
   return (
     <View style={styles.layout}>
-      <Svg aria-hidden width={frame.width} height={frame.height}>
-        {highlightedNumbers.map((number) => (
-          <Rect
-            key={number}
-            {...getCellRectangle(number, frame)}
-            fill={color}
-            fillOpacity={0.16}
-            stroke={color}
-            strokeWidth={2.5}
-          />
-        ))}
-        <NumberGrid frame={frame} labelMode={labelMode} />
-      </Svg>
+      <View aria-hidden>
+        <Svg width={frame.width} height={frame.height}>
+          {highlightedNumbers.map((number) => (
+            <Rect
+              key={number}
+              {...getCellRectangle(number, frame)}
+              fill={color}
+              fillOpacity={0.16}
+              stroke={color}
+              strokeWidth={2.5}
+            />
+          ))}
+          <NumberGrid frame={frame} labelMode={labelMode} />
+        </Svg>
+      </View>
       {children}
     </View>
   );

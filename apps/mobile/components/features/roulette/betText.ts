@@ -1,4 +1,5 @@
-import type { Bet, BetPosition } from "@sixain/dealer-engine";
+import { type Bet, type BetPosition, listPayoutLines } from "@sixain/dealer-engine";
+import upperFirst from "lodash/upperFirst";
 import type { Locale } from "@/i18n/useLocale";
 
 const SEPARATOR = "\u00a0/\u00a0";
@@ -28,4 +29,13 @@ export function describeBet(bet: Bet, locale: Locale): string {
 
 export function formatChips(count: number, { t, formatInteger }: Locale): string {
   return `${formatInteger(count)} ${t("roulette.chipUnit", { count })}`;
+}
+
+/** "Split + 2 × corner". */
+export function describePicture(bets: readonly Bet[], { t }: Locale): string {
+  const terms = listPayoutLines(bets).map(({ betKind, chipCount }) => {
+    const name = t(`roulette.betsInSentence.${betKind}`);
+    return chipCount === 1 ? name : `${chipCount} × ${name}`;
+  });
+  return upperFirst(terms.join(" + "));
 }

@@ -13,7 +13,7 @@ export function MeasuredArea({ children }: { children: (size: AreaSize) => React
   const [size, setSize] = useState<AreaSize | null>(null);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden exercise reports an empty layout.
+    // A screen below the top of the stack can report an empty layout.
     if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
   }
 
