@@ -25,7 +25,7 @@ const WAV_FORMAT_CHUNK_BYTES = 16;
 const WAV_FORMAT_PCM = 1;
 const CHANNEL_COUNT = 1;
 const BYTES_PER_SAMPLE = 2;
-const MAX_INT16 = 32_767;
+const MAXIMUM_INT16 = 32_767;
 
 const PITCH_HZ = { E4: 329.63, G4: 392, B4: 493.88, D5: 587.33, G5: 783.99 };
 
@@ -104,7 +104,10 @@ function encodeWav(samples: number[]): Buffer {
   wav.write("data", 36);
   wav.writeUInt32LE(dataBytes, 40);
   for (const [index, sample] of samples.entries()) {
-    wav.writeInt16LE(Math.round(sample * MAX_INT16), WAV_HEADER_BYTES + index * BYTES_PER_SAMPLE);
+    wav.writeInt16LE(
+      Math.round(sample * MAXIMUM_INT16),
+      WAV_HEADER_BYTES + index * BYTES_PER_SAMPLE,
+    );
   }
   return wav;
 }

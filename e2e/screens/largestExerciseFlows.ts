@@ -115,7 +115,8 @@ async function* visitLargestBlackjack(app) {
 async function* visitFiveCardDealerHand(app) {
   const { t } = app;
   await openLevelSeven(app, "blackjack", "blackjackDealerHand", ({ cards }) => cards.length === 5);
-  for (let cardCount = 2; cardCount < 5; cardCount++) await app.tapKey(t("blackjack.actions.draw"));
+  for (let cardCount = 2; cardCount < 5; cardCount++)
+    await app.tapControl(t("blackjack.actions.draw"));
   const hand = app.page.getByRole("img", { name: new RegExp(`^${t("blackjack.dealer")}`) });
   await expect(hand.locator("svg")).toHaveCount(5);
   yield ["largest-blackjackDealerHand", hand];

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod/v3";
 
 const FORMAT_VERSION = 1;
+const CORRUPT_KEY_SUFFIX = ".corrupt";
 
 const envelopeSchema = z.object({ version: z.number().int().positive(), data: z.unknown() });
 
@@ -32,7 +33,8 @@ export async function readRecord<TData>(
     if (text === null) return { data: record.emptyData, fault: null, isWritable: true };
 
     const result = parseRecord(record, text);
-    if (result.fault === "corrupt") await AsyncStorage.setItem(`${record.key}.corrupt`, text);
+    if (result.fault === "corrupt")
+      await AsyncStorage.setItem(record.key + CORRUPT_KEY_SUFFIX, text);
     return result;
   } catch {
     return { data: record.emptyData, fault: "readFailed", isWritable: false };
@@ -61,4 +63,12 @@ export function writeRecord<TData>(record: RecordDefinition<TData>, data: TData)
     }
   });
   return lastWrite;
+}
+
+/** Resolves to whether the removal succeeded. */
+export function removeCorruptCopies(records: readonly { key: string }[]): Promise<boolean> {
+  return AsyncStorage.multiRemove(records.map(({ key }) => key + CORRUPT_KEY_SUFFIX)).then(
+    () => true,
+    () => false,
+  );
 }

@@ -1,3 +1,4 @@
+import { removeCorruptCopies } from "@/storage/recordStorage";
 import {
   attemptsRecord,
   levelProgressRecord,
@@ -51,6 +52,7 @@ export async function resetProgress(): Promise<boolean> {
     seriesHistoryStore.saveData(runningRows),
     attemptsStore.saveData([]),
     signaturesStore.saveData([]),
+    removeCorruptCopies([levelProgressRecord, seriesRecord, attemptsRecord, signaturesRecord]),
   ]);
   return results.every((isSaved) => isSaved);
 }

@@ -38,7 +38,9 @@ export function createRecordStore<TData>(record: RecordDefinition<TData>): Recor
     if (state.hasFailedWrite || (state.isWritable && state.data !== dataBeforeRead)) return;
 
     useRecord.setState({ data, isWritable });
-    if (fault) useStorageFault.setState(fault);
+    // The notice for a corrupt record must not replace one that reports unsaved results.
+    const isLessSevere = fault === "corrupt" && useStorageFault.getState() !== null;
+    if (fault && !isLessSevere) useStorageFault.setState(fault);
     // Replaces the corrupt text, now copied, so that the next launch does not report it again.
     if (fault === "corrupt") saveData(data);
   }

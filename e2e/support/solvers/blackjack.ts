@@ -54,7 +54,7 @@ export async function answerBlackjackPayout(app, isCorrect) {
 
 export async function answerBlackjackDealerHand(app, isCorrect) {
   while (calculateTotal(await readDealerCards(app)) < 17)
-    await app.tapKey(app.t("blackjack.actions.draw"));
+    await app.tapControl(app.t("blackjack.actions.draw"));
   const expectedAction = calculateTotal(await readDealerCards(app)) > 21 ? "bust" : "stand";
   await app.tapKey(app.t(`blackjack.actions.${isCorrect ? expectedAction : "draw"}`));
 }

@@ -1,7 +1,10 @@
-import { type ReactNode, useMemo, useState } from "react";
-import { Platform, StyleSheet, View, type ViewProps } from "react-native";
+import { type ReactNode, useMemo } from "react";
+import { Platform, type ViewProps } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useSharedValue } from "react-native-reanimated";
 import { useLatestCallback } from "@/lib/useLatestCallback";
+
+const PRESSED_OPACITY = 0.6;
 
 // TalkBack activates through this action. VoiceOver uses onAccessibilityTap, and would read the
 // action's untranslated name.
@@ -16,9 +19,9 @@ export interface TouchDownButtonProps extends ViewProps {
  * drops the second of two overlapping touches.
  */
 export function TouchDownButton({ onPress, style, ...viewProps }: TouchDownButtonProps): ReactNode {
-  const [isPressed, setIsPressed] = useState(false);
+  const opacity = useSharedValue(1);
   const handleTouchDown = useLatestCallback(() => {
-    setIsPressed(true);
+    opacity.set(PRESSED_OPACITY);
     onPress();
   });
   const gesture = useMemo(
@@ -26,25 +29,21 @@ export function TouchDownButton({ onPress, style, ...viewProps }: TouchDownButto
       Gesture.Tap()
         .runOnJS(true)
         .onTouchesDown(handleTouchDown)
-        .onFinalize(() => setIsPressed(false)),
-    [handleTouchDown],
+        .onFinalize(() => opacity.set(1)),
+    [handleTouchDown, opacity],
   );
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
+      <Animated.View
         accessible
         role="button"
         onAccessibilityTap={onPress}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onPress}
-        style={[style, isPressed && styles.pressed]}
+        style={[style, { opacity }]}
         {...viewProps}
       />
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
-});

@@ -187,3 +187,21 @@ describe("one bad row", () => {
     expectOnlyEmptyRecord(app, key);
   });
 });
+
+it("deletes the copy of a corrupt history record on a reset", async () => {
+  const app = await launchWithText("sixain.attempts", "{");
+
+  await app.resetProgress();
+
+  expect(app.storage.textByKey.has("sixain.attempts.corrupt")).toBe(false);
+});
+
+it("reports a failed read in preference to a corrupt record", async () => {
+  const storage = fixture.copyContents();
+  storage.failingReadKey = "sixain.levelProgress";
+  storage.textByKey.set("sixain.entitlement", "{");
+
+  const app = await launchApp(storage);
+
+  expect(app.useStorageFault.getState()).toBe("readFailed");
+});

@@ -135,7 +135,7 @@ describe("deep links", () => {
     expect(screen).toHavePathname("/settings");
   });
 
-  it.each(["/unknown", "/levels/craps"])("offers a way Home from %s", async (initialUrl) => {
+  it.each(["/unknown", "/levels/craps"])("navigates to Home from %s", async (initialUrl) => {
     await launchApp({ initialUrl });
     expect(getHeading("Nothing at this link")).toBeVisible();
 

@@ -163,6 +163,7 @@ describe("blackjack", () => {
   it("waits for Stand when the dealer hand reaches 17", async () => {
     await launchDrill([SOFT_17_DEALER_HAND]);
     await pressControl("Draw");
+    await advanceTime(TRANSITION_MS);
     expect(queryCorrection()).toBeNull();
 
     await pressControl("Stand");

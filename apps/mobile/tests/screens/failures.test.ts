@@ -39,7 +39,7 @@ describe("storage", () => {
     expect(screen.getByText(en.storage.writeFailed)).toBeOnTheScreen();
   });
 
-  it("says so when a reset is not saved", async () => {
+  it("shows an error notice when a reset write fails", async () => {
     await launchApp({ initialUrl: "/settings" });
     failNextWrite();
     await pressControls("Reset progress", "Reset", "Erase progress");

@@ -82,9 +82,11 @@ describe("a failed series", () => {
     await waitForAutoAdvance();
   });
 
-  it("states the pass mark, and Next level starts nothing", async () => {
+  it("states the passing accuracy", () => {
     expect(screen.getByText("Score 80% to pass this level")).toBeVisible();
+  });
 
+  it("starts no series from Next level", async () => {
     await pressControl("Next level");
     expect(screen).toHavePathname("/result");
     expect(screen.getByText("Score 80% at level 1 first")).toBeOnTheScreen();

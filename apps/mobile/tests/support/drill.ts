@@ -75,7 +75,11 @@ async function enterAnswer(answer: Answer) {
     case "blackjackPayout":
       return submitAmount(answer.amountCents / 100, "Pay");
     case "blackjackDealerHand":
-      return pressControls(...answer.actions.map((action) => en.blackjack.actions[action]));
+      for (const action of answer.actions) {
+        await pressControl(en.blackjack.actions[action]);
+        if (action === "draw") await advanceTime(TRANSITION_MS);
+      }
+      return;
     case "blackjackTable":
       for (const settlement of answer.settlements) {
         if (settlement.action === "pay") await typeAmount(settlement.amountCents / 100);

@@ -7,7 +7,7 @@ import {
 } from "../core/calculationHint";
 import type { GradedBox } from "./gradeBox";
 
-const MAX_HINT_COUNT = 3;
+const MAXIMUM_HINT_COUNT = 3;
 
 export type BlackjackHintMethod = "stakePlusHalf" | "stakePlusStake";
 export type BlackjackHint = CalculationHint<BlackjackHintMethod>;
@@ -38,7 +38,7 @@ export function listTableHints(gradedBoxes: readonly GradedBox[]): BlackjackHint
     .sort((left, right) => Number(left.isCorrect) - Number(right.isCorrect))
     .map(({ box }) => box);
   return uniqBy(boxes, ({ stakeCents, isDoubled }) => `${stakeCents}:${isDoubled}`)
-    .slice(0, MAX_HINT_COUNT)
+    .slice(0, MAXIMUM_HINT_COUNT)
     .map(({ stakeCents, isDoubled }) =>
       isDoubled ? createStakePlusStakeHint(stakeCents) : createStakePlusHalfHint(stakeCents),
     );

@@ -1,8 +1,8 @@
 import type { PlayingCard } from "../cards/playingCard";
 import type { Level } from "../core/games";
 import type { RandomSource } from "../core/randomSource";
-import { dealInitialCards, dealUntil, drawCardsWhile } from "./dealCards";
 import { shouldDealerDraw } from "./dealerAction";
+import { dealInitialCards, dealUntil, drawCardsWhile } from "./drawCards";
 import type { HandPattern } from "./handPatterns";
 import { isDealerHandAllowed } from "./levelLimits";
 

@@ -20,7 +20,7 @@ import {
   type HandTotal,
   isBlackjack,
   isSoft17,
-  MAX_HAND_CARD_COUNT,
+  MAXIMUM_HAND_CARD_COUNT,
 } from "./hand";
 import type { BlackjackMistake } from "./mistakes";
 import { createDealerHandSignature } from "./signatures";
@@ -31,7 +31,7 @@ export const blackjackDealerHandSchema = baseExerciseSchema.extend({
   kind: z.literal("blackjackDealerHand"),
   topic: z.enum(DEALER_HAND_TOPICS),
   /** The finished hand in dealing order. Two cards show at first; each correct draw adds one. */
-  cards: z.array(playingCardSchema).min(INITIAL_CARD_COUNT).max(MAX_HAND_CARD_COUNT),
+  cards: z.array(playingCardSchema).min(INITIAL_CARD_COUNT).max(MAXIMUM_HAND_CARD_COUNT),
 });
 export type BlackjackDealerHandExercise = z.infer<typeof blackjackDealerHandSchema>;
 

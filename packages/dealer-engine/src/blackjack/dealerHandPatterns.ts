@@ -1,7 +1,7 @@
 import { CARD_RANKS } from "../cards/playingCard";
 import type { Level } from "../core/games";
 import { type DealerAction, getDealerAction } from "./dealerAction";
-import { countAces, MAX_HAND_CARD_COUNT } from "./hand";
+import { countAces, MAXIMUM_HAND_CARD_COUNT } from "./hand";
 import { BLACKJACK, type HandPattern, LOW_RANKS, SEVERAL_ACES, SOFT_17 } from "./handPatterns";
 import { type Feature, hasFeature } from "./levelLimits";
 
@@ -43,7 +43,7 @@ export function listDealerHandPatterns(topic: DealerHandTopic, level: Level): Ha
 }
 
 function createHardPattern(cardCount: number, finalAction: DealerAction): HandPattern {
-  const ranks = cardCount === MAX_HAND_CARD_COUNT ? LOW_RANKS : CARD_RANKS;
+  const ranks = cardCount === MAXIMUM_HAND_CARD_COUNT ? LOW_RANKS : CARD_RANKS;
   return {
     initialRanks: [ranks, ranks],
     matchesCards: (cards) =>

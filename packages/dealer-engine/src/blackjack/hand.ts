@@ -1,7 +1,7 @@
 import { type CardRank, getCardRank, type PlayingCard } from "../cards/playingCard";
 
-export const MAX_TOTAL = 21;
-export const MAX_HAND_CARD_COUNT = 5;
+export const MAXIMUM_TOTAL = 21;
+export const MAXIMUM_HAND_CARD_COUNT = 5;
 /** The difference between an ace counted as 11 and an ace counted as 1. */
 const SOFT_ACE_INCREMENT = 10;
 
@@ -35,16 +35,16 @@ export function getHardValue(card: PlayingCard): number {
 export function calculateHandTotal(cards: readonly PlayingCard[]): HandTotal {
   const hardTotal = cards.reduce((sum, card) => sum + getHardValue(card), 0);
   const softTotal = hardTotal + SOFT_ACE_INCREMENT;
-  const isSoft = softTotal <= MAX_TOTAL && cards.some(isAce);
+  const isSoft = softTotal <= MAXIMUM_TOTAL && cards.some(isAce);
   return { total: isSoft ? softTotal : hardTotal, isSoft };
 }
 
 export function isBlackjack(cards: readonly PlayingCard[]): boolean {
-  return cards.length === 2 && calculateHandTotal(cards).total === MAX_TOTAL;
+  return cards.length === 2 && calculateHandTotal(cards).total === MAXIMUM_TOTAL;
 }
 
 export function isBust(cards: readonly PlayingCard[]): boolean {
-  return calculateHandTotal(cards).total > MAX_TOTAL;
+  return calculateHandTotal(cards).total > MAXIMUM_TOTAL;
 }
 
 /** Whether a finished hand is neither bust nor a blackjack, so that its total is compared. */

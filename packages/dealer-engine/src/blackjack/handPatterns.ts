@@ -1,5 +1,5 @@
 import { CARD_RANKS, type CardRank, type PlayingCard } from "../cards/playingCard";
-import type { InitialRanks } from "./dealCards";
+import type { InitialRanks } from "./drawCards";
 import {
   calculateHandTotal,
   countAces,
@@ -7,7 +7,7 @@ import {
   isBust,
   isSoft17,
   isStanding,
-  MAX_TOTAL,
+  MAXIMUM_TOTAL,
 } from "./hand";
 
 /** A condition on a finished hand, for the dealer or for a box. */
@@ -56,5 +56,5 @@ export const BLACKJACK: HandPattern = {
 };
 
 export const DRAWN_21: HandPattern = {
-  matchesCards: (cards) => cards.length > 2 && calculateHandTotal(cards).total === MAX_TOTAL,
+  matchesCards: (cards) => cards.length > 2 && calculateHandTotal(cards).total === MAXIMUM_TOTAL,
 };

@@ -15,7 +15,7 @@ export {
   blackjackExerciseSchemas,
 } from "./exercise";
 export { type BoxAnswer, getExpectedBoxAnswer } from "./gradeBox";
-export { calculateHandTotal, type HandTotal } from "./hand";
+export { calculateHandTotal, type HandTotal, MAXIMUM_TOTAL } from "./hand";
 export { BLACKJACK_LEVEL_EXAMPLES } from "./levelExamples";
 export {
   type BlackjackPayoutExercise,

@@ -1,7 +1,7 @@
 import type { PlayingCard } from "../cards/playingCard";
 import type { Level } from "../core/games";
 import { type BoxHand, isLongBox } from "./box";
-import { areTotalsOneApart, countAces, isBlackjack, isBust, MAX_HAND_CARD_COUNT } from "./hand";
+import { areTotalsOneApart, countAces, isBlackjack, isBust, MAXIMUM_HAND_CARD_COUNT } from "./hand";
 
 export const BOX_COUNT_BY_LEVEL: Record<Level, number> = {
   1: 1,
@@ -14,7 +14,7 @@ export const BOX_COUNT_BY_LEVEL: Record<Level, number> = {
 };
 
 /** No table or dealer hand shows a feature below its level. */
-export const MIN_LEVEL_BY_FEATURE = {
+export const MINIMUM_LEVEL_BY_FEATURE = {
   hardTotal: 1,
   ace: 2,
   tableBust: 2,
@@ -28,16 +28,17 @@ export const MIN_LEVEL_BY_FEATURE = {
   dealerBlackjack: 6,
   severalBlackjacks: 6,
 } as const satisfies Record<string, Level>;
-export type Feature = keyof typeof MIN_LEVEL_BY_FEATURE;
+export type Feature = keyof typeof MINIMUM_LEVEL_BY_FEATURE;
 
-const MAX_LONG_OR_DOUBLED_BOX_COUNT = 2;
+const MAXIMUM_LONG_OR_DOUBLED_BOX_COUNT = 2;
 
 export function hasFeature(level: Level, feature: Feature): boolean {
-  return level >= MIN_LEVEL_BY_FEATURE[feature];
+  return level >= MINIMUM_LEVEL_BY_FEATURE[feature];
 }
 
 export function isDealerHandAllowed(cards: readonly PlayingCard[], level: Level): boolean {
-  if (cards.length === MAX_HAND_CARD_COUNT && !hasFeature(level, "fiveDealerCards")) return false;
+  if (cards.length === MAXIMUM_HAND_CARD_COUNT && !hasFeature(level, "fiveDealerCards"))
+    return false;
   if (isBlackjack(cards) && !hasFeature(level, "dealerBlackjack")) return false;
   return isHandAllowed(cards, level);
 }
@@ -60,11 +61,11 @@ export function isBoxAllowed(
     return false;
   }
   const longOrDoubledCount = [...table.boxes, box].filter(isLongOrDoubled).length;
-  return longOrDoubledCount <= MAX_LONG_OR_DOUBLED_BOX_COUNT && isHandAllowed(cards, level);
+  return longOrDoubledCount <= MAXIMUM_LONG_OR_DOUBLED_BOX_COUNT && isHandAllowed(cards, level);
 }
 
 function isHandAllowed(cards: readonly PlayingCard[], level: Level): boolean {
-  if (cards.length > MAX_HAND_CARD_COUNT) return false;
+  if (cards.length > MAXIMUM_HAND_CARD_COUNT) return false;
   const aceCount = countAces(cards);
   return aceCount === 0 || hasFeature(level, aceCount === 1 ? "ace" : "severalAces");
 }

@@ -8,7 +8,7 @@ import {
 import { selectUnambiguousMistake } from "../core/mistakes";
 import { stakeCentsSchema } from "./box";
 import { type BlackjackHint, createStakePlusHalfHint } from "./calculationHints";
-import { dealInitialCards } from "./dealCards";
+import { dealInitialCards } from "./drawCards";
 import { BLACKJACK } from "./handPatterns";
 import { type BlackjackMistake, listPaymentMistakeTypes } from "./mistakes";
 import { calculateBlackjackPayoutCents } from "./settlement";

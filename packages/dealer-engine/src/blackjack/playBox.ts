@@ -1,7 +1,7 @@
 import type { PlayingCard } from "../cards/playingCard";
 import type { RandomSource } from "../core/randomSource";
 import type { BoxHand } from "./box";
-import { drawCard, drawCardsWhile } from "./dealCards";
+import { drawCard, drawCardsWhile } from "./drawCards";
 import { calculateHandTotal, getHardValue, type HandTotal } from "./hand";
 
 /** Whether the hand starts with two aces or two eights, which customers split. */

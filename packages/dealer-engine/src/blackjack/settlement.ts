@@ -1,6 +1,6 @@
 import type { PlayingCard } from "../cards/playingCard";
 import { type Box, calculateTotalStakeCents } from "./box";
-import { calculateHandTotal, type HandTotal, isBlackjack, MAX_TOTAL } from "./hand";
+import { calculateHandTotal, type HandTotal, isBlackjack, MAXIMUM_TOTAL } from "./hand";
 
 export type BoxOutcome = "blackjack" | "win" | "push" | "lose";
 
@@ -50,15 +50,15 @@ export function getSettlementReason(
 ): SettlementReason {
   const boxTotal = calculateHandTotal(boxCards).total;
   const dealerTotal = calculateHandTotal(dealerCards).total;
-  if (boxTotal > MAX_TOTAL) return dealerTotal > MAX_TOTAL ? "bothBust" : "boxBust";
+  if (boxTotal > MAXIMUM_TOTAL) return dealerTotal > MAXIMUM_TOTAL ? "bothBust" : "boxBust";
   if (isBlackjack(boxCards)) {
     if (isBlackjack(dealerCards)) return "bothBlackjack";
-    return dealerTotal === MAX_TOTAL ? "blackjackBeats21" : "blackjack";
+    return dealerTotal === MAXIMUM_TOTAL ? "blackjackBeats21" : "blackjack";
   }
   if (isBlackjack(dealerCards)) {
-    return boxTotal === MAX_TOTAL ? "dealerBlackjackBeats21" : "dealerBlackjack";
+    return boxTotal === MAXIMUM_TOTAL ? "dealerBlackjackBeats21" : "dealerBlackjack";
   }
-  if (dealerTotal > MAX_TOTAL) return "dealerBust";
+  if (dealerTotal > MAXIMUM_TOTAL) return "dealerBust";
   if (boxTotal === dealerTotal) return "equalTotal";
   return boxTotal > dealerTotal ? "higherTotal" : "lowerTotal";
 }

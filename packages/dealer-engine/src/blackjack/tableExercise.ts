@@ -15,21 +15,21 @@ import {
   type HandTotal,
   isBlackjack,
   isBust,
-  MAX_HAND_CARD_COUNT,
+  MAXIMUM_HAND_CARD_COUNT,
 } from "./hand";
 import { type BlackjackTableMistake, listPaymentMistakeTypes } from "./mistakes";
 import { explainBox } from "./settlement";
 import { createTableSignature } from "./signatures";
 import { TABLE_TOPICS, type TableTopic } from "./tablePatterns";
 
-const MAX_BOX_COUNT = 7;
+const MAXIMUM_BOX_COUNT = 7;
 
 export const blackjackTableSchema = baseExerciseSchema.extend({
   kind: z.literal("blackjackTable"),
   topic: z.enum(TABLE_TOPICS),
   /** In dealing order. One or two cards when every box is bust or a blackjack. */
-  dealerCards: z.array(playingCardSchema).min(1).max(MAX_HAND_CARD_COUNT),
-  boxes: z.array(boxSchema).min(1).max(MAX_BOX_COUNT),
+  dealerCards: z.array(playingCardSchema).min(1).max(MAXIMUM_HAND_CARD_COUNT),
+  boxes: z.array(boxSchema).min(1).max(MAXIMUM_BOX_COUNT),
 });
 export type BlackjackTableExercise = z.infer<typeof blackjackTableSchema>;
 

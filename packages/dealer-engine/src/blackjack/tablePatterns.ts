@@ -17,7 +17,7 @@ import {
   SOFT_THEN_HARD_HAND,
   STANDING_HAND,
 } from "./handPatterns";
-import { type Feature, hasFeature, MIN_LEVEL_BY_FEATURE } from "./levelLimits";
+import { type Feature, hasFeature, MINIMUM_LEVEL_BY_FEATURE } from "./levelLimits";
 import { getSettlementReason, type SettlementReason } from "./settlement";
 
 export const TABLE_TOPICS = [
@@ -121,7 +121,9 @@ const PATTERNS_BY_TOPIC: Record<TableTopic, readonly TablePattern[]> = {
 /** Returns the patterns that `level` adds to `topic`, or those of lower levels if it adds none. */
 export function listTablePatterns(topic: TableTopic, level: Level): TablePattern[] {
   const patterns = PATTERNS_BY_TOPIC[topic].filter(({ feature }) => hasFeature(level, feature));
-  const addedPatterns = patterns.filter(({ feature }) => MIN_LEVEL_BY_FEATURE[feature] === level);
+  const addedPatterns = patterns.filter(
+    ({ feature }) => MINIMUM_LEVEL_BY_FEATURE[feature] === level,
+  );
   return addedPatterns.length > 0 ? addedPatterns : patterns;
 }
 

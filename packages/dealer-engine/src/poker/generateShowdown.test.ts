@@ -107,7 +107,7 @@ describe.each(POKER_TOPICS)("deals for the topic %s", (topic) => {
     expect(Math.max(...Object.values(answerCounts))).toBeLessThan(explanations.length / 2);
   });
 
-  it("seldom repeat a signature", () => {
+  it("have over 95% distinct signatures", () => {
     const signatures = new Set(exercises.map(({ signature }) => signature));
 
     expect(signatures.size).toBeGreaterThan(0.95 * exercises.length);

@@ -58,7 +58,7 @@ describe("explainShowdown", () => {
     expect(explainDeal("9s 8d 7c 6h 5s | Ah Kc | Ad Ks").decider.reason).toBe("boardPlays");
   });
 
-  it("says what beat the next seat in a partial split", () => {
+  it("returns winDecider for a partial split", () => {
     const { decider } = explainDeal("As 8d 8c 5h 2s | Ah Kc | Ad Qs | Ac Kd");
 
     expect(decider.winDecider).toMatchObject({

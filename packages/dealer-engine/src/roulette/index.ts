@@ -36,9 +36,10 @@ export {
   getPositionPoint,
   type LayoutPoint,
   type Placement,
+  ROW_COUNT,
 } from "./layoutGeometry";
 export { ROULETTE_LEVEL_EXAMPLES } from "./levelExamples";
-export { getNumberColor, type NumberColor, ROULETTE_NUMBERS } from "./numbers";
+export { COLUMN_COUNT, getNumberColor, type NumberColor, ROULETTE_NUMBERS } from "./numbers";
 export {
   gradeRoulettePayout,
   type RoulettePayoutExercise,

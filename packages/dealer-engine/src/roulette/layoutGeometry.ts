@@ -4,7 +4,7 @@ import once from "lodash/once";
 import { BET_POSITIONS, type BetPosition } from "./betPositions";
 import { assertRouletteNumber, COLUMN_COUNT } from "./numbers";
 
-const ROW_COUNT = 13;
+export const ROW_COUNT = 13;
 const ZERO_CENTER: LayoutPoint = { x: COLUMN_COUNT / 2, y: 0.5 };
 const ZERO_LINE_Y = 1;
 

@@ -1,15 +1,12 @@
 import type { BlackjackPayoutGradeResult } from "@sixain/dealer-engine";
 import type { ReactNode } from "react";
-import { AmountEntry, useAmountTextStore } from "@/components/features/exercise/AmountEntry";
-import { CalculationTable } from "@/components/features/exercise/CalculationTable";
+import { AmountEntry } from "@/components/features/exercise/AmountEntry";
 import { ExerciseLayout } from "@/components/features/exercise/ExerciseLayout";
-import type {
-  CorrectionContent,
-  ExerciseViewProps,
-} from "@/components/features/exercise/exerciseKind";
+import type { ExerciseViewProps } from "@/components/features/exercise/exerciseKind";
 import { MeasuredArea } from "@/components/features/table/MeasuredArea";
 import { TablePrompt } from "@/components/features/table/TablePrompt";
-import { type Locale, useLocale } from "@/i18n/useLocale";
+import { useLocale } from "@/i18n/useLocale";
+import { useLocalStore } from "@/lib/useLocalStore";
 import { BoxSpot } from "./BoxSpot";
 import { FeltInscription } from "./FeltInscription";
 
@@ -20,7 +17,7 @@ export function BlackjackPayoutView({
   onSubmit,
 }: ExerciseViewProps<BlackjackPayoutGradeResult>): ReactNode {
   const { t } = useLocale();
-  const textStore = useAmountTextStore();
+  const textStore = useLocalStore("");
   const { kind, cards, stakeCents } = exercise;
   const controls = (
     <AmountEntry
@@ -49,26 +46,4 @@ export function BlackjackPayoutView({
       </MeasuredArea>
     </ExerciseLayout>
   );
-}
-
-export function buildBlackjackPayoutCorrection(
-  gradeResult: BlackjackPayoutGradeResult,
-  { t, formatEuros }: Locale,
-): CorrectionContent {
-  const { answer, explanation, mistake, calculationHints } = gradeResult;
-  const payout = formatEuros(explanation.payoutCents);
-  const lines = [
-    { label: t("blackjack.payout.stake"), value: formatEuros(explanation.stakeCents) },
-    { label: t("blackjack.payout.half"), value: `+ ${formatEuros(explanation.halfStakeCents)}` },
-  ];
-  return {
-    title: t("blackjack.payout.title", { amount: formatEuros(explanation.stakeCents) }),
-    answerText: answer && t("correction.youSaid", { value: formatEuros(answer.amountCents) }),
-    expectedText: t("correction.answer", { value: payout }),
-    mistakeText: mistake && t(`blackjack.mistakes.${mistake.type}`),
-    explanation: (
-      <CalculationTable lines={lines} totalLabel={t("correction.payout")} total={payout} />
-    ),
-    calculationHints,
-  };
 }

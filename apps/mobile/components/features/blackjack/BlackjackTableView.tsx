@@ -1,5 +1,5 @@
 import type { BlackjackTableGradeResult } from "@sixain/dealer-engine";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { AmountEntry } from "@/components/features/exercise/AmountEntry";
 import { AnswerKey } from "@/components/features/exercise/AnswerKey";
 import { ExerciseLayout } from "@/components/features/exercise/ExerciseLayout";
@@ -38,7 +38,29 @@ export function BlackjackTableView({
     value: describeBox(boxes[activeIndex], locale),
   });
 
-  useEffect(() => announceMessage(boxDescription), [boxDescription]);
+  useEffect(() => {
+    if (!gradeResult) announceMessage(boxDescription);
+  }, [gradeResult, boxDescription]);
+
+  const outcomeKeys = useMemo(
+    () => (
+      <>
+        <AnswerKey
+          label={t("blackjack.actions.lose")}
+          size="body"
+          tone="wrong"
+          onPress={() => answerActiveBox({ action: "lose" })}
+        />
+        <AnswerKey
+          label={t("blackjack.actions.push")}
+          size="body"
+          tone="blackjack"
+          onPress={() => answerActiveBox({ action: "push" })}
+        />
+      </>
+    ),
+    [t, answerActiveBox],
+  );
 
   const controls = (
     <>
@@ -50,22 +72,7 @@ export function BlackjackTableView({
         unit="euros"
         unitLabel={t("blackjack.table.unit", { number: activeIndex + 1 })}
         submitLabel={t("blackjack.actions.pay")}
-        extraKeys={
-          <>
-            <AnswerKey
-              label={t("blackjack.actions.lose")}
-              size="body"
-              tone="wrong"
-              onPress={() => answerActiveBox({ action: "lose" })}
-            />
-            <AnswerKey
-              label={t("blackjack.actions.push")}
-              size="body"
-              tone="blackjack"
-              onPress={() => answerActiveBox({ action: "push" })}
-            />
-          </>
-        }
+        extraKeys={outcomeKeys}
         onSubmit={(amountCents) => answerActiveBox({ action: "pay", amountCents })}
       />
     </>

@@ -1,5 +1,6 @@
 import type { Box, BoxAnswer } from "@sixain/dealer-engine";
-import type { ReactNode } from "react";
+import range from "lodash/range";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CARD_ASPECT_RATIO } from "@/components/features/table/CardFace";
 import { CardRow } from "@/components/features/table/CardRow";
@@ -25,58 +26,83 @@ interface BoxStripProps {
 
 /** Every box in miniature, with the answer entered so far. */
 export function BoxStrip({ boxes, answers, activeIndex, onSelect }: BoxStripProps): ReactNode {
-  const locale = useLocale();
-  const { t, formatEuros } = locale;
   const stripWidth = useContentWidth() - 2 * spacing.sm;
   const width = Math.min((stripWidth + GAP) / boxes.length - GAP, MAXIMUM_BOX_WIDTH);
-  const isNarrow = width < NARROW_BOX_WIDTH;
-  const cardWidth = isNarrow ? 17 : 21;
-  const textProps = { size: isNarrow ? "label" : "caption", allowFontScaling: !isNarrow } as const;
-
   return (
     <View role="tablist" style={styles.strip}>
-      {boxes.map((box, boxIndex) => {
-        const answer = answers[boxIndex];
-        const name = t("blackjack.box", { number: boxIndex + 1 });
-        const status = answer ? formatBoxAnswer(answer, locale) : t("blackjack.table.unsettled");
-        return (
-          <TouchDownButton
-            key={name}
-            role="tab"
-            aria-selected={boxIndex === activeIndex}
-            aria-label={t("common.labelledValue", {
-              label: name,
-              value: `${describeBox(box, locale)}, ${status}`,
-            })}
-            onPress={() => onSelect(boxIndex)}
-            style={[styles.box, { width }, boxIndex === activeIndex && styles.activeBox]}
-          >
-            <View aria-hidden style={[styles.cards, { height: cardWidth * CARD_ASPECT_RATIO }]}>
-              <CardRow
-                cards={box.cards}
-                cardWidth={cardWidth}
-                maxWidth={width - 2 * GAP}
-                isLastCardSideways={box.isDoubled}
-              />
-            </View>
-            <AppText {...textProps} color="textMuted">
-              {formatEuros(box.stakeCents)}
-            </AppText>
-            <AppText
-              {...textProps}
-              isBold
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={isNarrow && styles.narrowAnswer}
-            >
-              {formatShortAnswer(answer, locale)}
-            </AppText>
-          </TouchDownButton>
-        );
-      })}
+      {range(boxes.length).map((boxIndex) => (
+        <MiniatureBox
+          key={boxIndex}
+          box={boxes[boxIndex]}
+          boxIndex={boxIndex}
+          answer={answers[boxIndex]}
+          isActive={boxIndex === activeIndex}
+          width={width}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }
+
+interface MiniatureBoxProps extends Pick<BoxStripProps, "onSelect"> {
+  box: Box;
+  boxIndex: number;
+  answer: BoxAnswer | null;
+  isActive: boolean;
+  width: number;
+}
+
+const MiniatureBox = memo(function MiniatureBox({
+  box,
+  boxIndex,
+  answer,
+  isActive,
+  width,
+  onSelect,
+}: MiniatureBoxProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatEuros } = locale;
+  const isNarrow = width < NARROW_BOX_WIDTH;
+  const cardWidth = isNarrow ? 17 : 21;
+  const textProps = { size: isNarrow ? "label" : "caption", allowFontScaling: !isNarrow } as const;
+  const name = t("blackjack.box", { number: boxIndex + 1 });
+  const status = answer ? formatBoxAnswer(answer, locale) : t("blackjack.table.unsettled");
+
+  return (
+    <TouchDownButton
+      role="tab"
+      aria-selected={isActive}
+      aria-label={t("common.labelledValue", {
+        label: name,
+        value: `${describeBox(box, locale)}, ${status}`,
+      })}
+      onPress={() => onSelect(boxIndex)}
+      style={[styles.box, { width }, isActive && styles.activeBox]}
+    >
+      <View aria-hidden style={[styles.cards, { height: cardWidth * CARD_ASPECT_RATIO }]}>
+        <CardRow
+          cards={box.cards}
+          cardWidth={cardWidth}
+          maxWidth={width - 2 * GAP}
+          isLastCardSideways={box.isDoubled}
+        />
+      </View>
+      <AppText {...textProps} color="textMuted">
+        {formatEuros(box.stakeCents)}
+      </AppText>
+      <AppText
+        {...textProps}
+        isBold
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isNarrow && styles.narrowAnswer}
+      >
+        {formatShortAnswer(answer, locale)}
+      </AppText>
+    </TouchDownButton>
+  );
+});
 
 /** Omits the currency sign, for which seven boxes have no room. */
 function formatShortAnswer(answer: BoxAnswer | null, { t, formatCents }: Locale): string {

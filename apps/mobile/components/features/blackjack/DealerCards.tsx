@@ -1,5 +1,5 @@
 import type { PlayingCard } from "@sixain/dealer-engine";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CardRow } from "@/components/features/table/CardRow";
 import { Overline } from "@/components/ui/AppText";
@@ -12,7 +12,11 @@ interface DealerCardsProps {
   totalText?: string | null;
 }
 
-export function DealerCards({ cards, cardWidth, totalText }: DealerCardsProps): ReactNode {
+export const DealerCards = memo(function DealerCards({
+  cards,
+  cardWidth,
+  totalText,
+}: DealerCardsProps): ReactNode {
   const name = useLocale().t("blackjack.dealer");
   return (
     <View style={styles.hand}>
@@ -20,7 +24,7 @@ export function DealerCards({ cards, cardWidth, totalText }: DealerCardsProps): 
       <CardRow name={name} cards={cards} cardWidth={cardWidth} isAnimated />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hand: { alignItems: "center", gap: spacing.xs },

@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from "react";
+import { memo, type ReactNode, useId } from "react";
 import { View } from "react-native";
 import Svg, { Defs, Path, Text, TextPath } from "react-native-svg";
 import { colors, fontFamilies } from "@/theme/theme";
@@ -10,7 +10,11 @@ const MAXIMUM_FONT_SIZE = 12;
 const ARC_CAPACITY = 500;
 
 /** The house rule, printed on an arc as on a casino table. */
-export function FeltInscription({ text }: { text: string }): ReactNode {
+export const FeltInscription = memo(function FeltInscription({
+  text,
+}: {
+  text: string;
+}): ReactNode {
   const pathId = useId();
   return (
     <View aria-hidden>
@@ -32,4 +36,4 @@ export function FeltInscription({ text }: { text: string }): ReactNode {
       </Svg>
     </View>
   );
-}
+});

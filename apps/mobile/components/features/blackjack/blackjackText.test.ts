@@ -8,6 +8,7 @@ const locale = createLocale("en");
 it.each([
   ["Ts 9h", "Td 8c", "19 beats 18"],
   ["As 8h", "Td 8c", "Soft 19 beats 18"],
+  ["As 4h 6c", "Td 8c", "21 beats 18"],
   ["Ts 7h", "Td 8c", "17 loses to 18"],
   ["Ts 8h", "Td 8c", "18, same total"],
   ["Ts 3h", "Td 6c 9d", "13, bank busts"],
@@ -25,7 +26,8 @@ it.each([
 it.each([
   ["a blackjack", "15\u00a0+\u00a07.50", createBox("As Kh", 1500)],
   ["a double", "15\u00a0+\u00a015", createBox("6s 5h 9d", 1500, true)],
-  ["an even-money win", null, createBox("Ts 9h", 1500)],
+  ["an even-money win", "1:1 on €15", createBox("Ts 9h", 1500)],
+  ["a loss", null, createBox("Ts 7h", 1500)],
 ])("formats the payout sum of %s as %p", (_, expectedText, box) => {
   expect(formatPayoutSum(explainBox(box, parseCards("Td 8c")), locale)).toBe(expectedText);
 });

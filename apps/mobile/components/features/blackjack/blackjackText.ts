@@ -4,6 +4,7 @@ import {
   type BoxExplanation,
   calculateHandTotal,
   type HandTotal,
+  MAXIMUM_TOTAL,
   type PlayingCard,
 } from "@sixain/dealer-engine";
 import { describeCards } from "@/components/features/table/cardText";
@@ -14,7 +15,9 @@ export function formatHandTotal(
   { t, formatInteger }: Locale,
 ): string {
   // Dealers never call 21 soft.
-  return isSoft && total < 21 ? t("blackjack.softTotal", { total }) : formatInteger(total);
+  return isSoft && total < MAXIMUM_TOTAL
+    ? t("blackjack.softTotal", { total })
+    : formatInteger(total);
 }
 
 export function formatBoxAnswer(answer: BoxAnswer, { t, formatEuros }: Locale): string {

@@ -1,11 +1,15 @@
 import type { BoxAnswer } from "@sixain/dealer-engine";
-import { useRef, useState } from "react";
-import type { StoreApi } from "zustand";
-import { useAmountTextStore } from "@/components/features/exercise/AmountEntry";
+import { useRef } from "react";
+import { type StoreApi, useStore } from "zustand";
+import { useLatestCallback } from "@/lib/useLatestCallback";
+import { useLocalStore } from "@/lib/useLocalStore";
 
-interface BoxAnswers {
+interface EntryState {
   answers: readonly (BoxAnswer | null)[];
   activeIndex: number;
+}
+
+interface BoxAnswers extends EntryState {
   /** The text typed for the active box. */
   textStore: StoreApi<string>;
   selectBox: (boxIndex: number) => void;
@@ -17,30 +21,33 @@ export function useBoxAnswers(
   boxCount: number,
   onComplete: (answers: BoxAnswer[]) => void,
 ): BoxAnswers {
-  const [answers, setAnswers] = useState<readonly (BoxAnswer | null)[]>(Array(boxCount).fill(null));
-  const [activeIndex, setActiveIndex] = useState(0);
-  const textStore = useAmountTextStore();
+  const entryStore = useLocalStore<EntryState>({
+    answers: Array(boxCount).fill(null),
+    activeIndex: 0,
+  });
+  const textStore = useLocalStore("");
   const draftTexts = useRef<string[]>([]);
 
-  function selectBox(boxIndex: number): void {
-    draftTexts.current[activeIndex] = textStore.getState();
+  const selectBox = useLatestCallback((boxIndex: number) => {
+    draftTexts.current[entryStore.getState().activeIndex] = textStore.getState();
     textStore.setState(draftTexts.current[boxIndex] ?? "");
-    setActiveIndex(boxIndex);
-  }
+    entryStore.setState({ activeIndex: boxIndex });
+  });
 
-  function answerActiveBox(answer: BoxAnswer): void {
-    const nextAnswers = answers.map((previous, boxIndex) =>
+  const answerActiveBox = useLatestCallback((answer: BoxAnswer) => {
+    const { answers: previousAnswers, activeIndex } = entryStore.getState();
+    const answers = previousAnswers.map((previous, boxIndex) =>
       boxIndex === activeIndex ? answer : previous,
     );
-    setAnswers(nextAnswers);
+    entryStore.setState({ answers });
     textStore.setState("");
-    if (nextAnswers.every((boxAnswer) => boxAnswer !== null)) {
-      onComplete(nextAnswers);
+    if (answers.every((boxAnswer) => boxAnswer !== null)) {
+      onComplete(answers);
     } else {
-      const laterIndex = nextAnswers.indexOf(null, activeIndex);
-      selectBox(laterIndex === -1 ? nextAnswers.indexOf(null) : laterIndex);
+      const laterIndex = answers.indexOf(null, activeIndex);
+      selectBox(laterIndex === -1 ? answers.indexOf(null) : laterIndex);
     }
-  }
+  });
 
-  return { answers, activeIndex, textStore, selectBox, answerActiveBox };
+  return { ...useStore(entryStore), textStore, selectBox, answerActiveBox };
 }

@@ -26,7 +26,9 @@ async function configureAudio(): Promise<void> {
 }
 
 const getPlayer = memoize(
-  (type: FeedbackType): AudioPlayer => createAudioPlayer(FEEDBACK[type].sound),
+  (type: FeedbackType): AudioPlayer =>
+    // Otherwise iOS reactivates its audio session on the JavaScript thread for every sound.
+    createAudioPlayer(FEEDBACK[type].sound, { keepAudioSessionActive: true }),
 );
 
 async function playSound(type: FeedbackType): Promise<void> {

@@ -5,7 +5,11 @@ import { pauseSeries } from "@/stores/seriesStore";
 
 /** Pauses the series when the app leaves the foreground, or the drill loses focus or unmounts. */
 export function usePauseWhenHidden(): void {
-  useFocusEffect(useCallback(() => pauseSeries, []));
+  useFocusEffect(
+    useCallback(() => {
+      return () => pauseSeries();
+    }, []),
+  );
   useAppStateChange((status) => {
     if (status !== "active") pauseSeries();
   });

@@ -8,6 +8,9 @@ import {
 } from "react-native-reanimated";
 import { getElapsedMs, type Timer } from "@/stores/timer";
 
+/** One step moves the timer ring by about a point, and the ring is redrawn only on a step. */
+const STEP_COUNT = 100;
+
 /** Follows `timer` from 1 to 0. It shows time, so it also runs under reduced motion. */
 export function useRemainingRatio(timer: Timer): SharedValue<number> {
   const remainingRatio = useSharedValue(1);
@@ -20,7 +23,7 @@ export function useRemainingRatio(timer: Timer): SharedValue<number> {
     remainingRatio.set(
       withTiming(0, {
         duration: remainingMs,
-        easing: Easing.linear,
+        easing: Easing.steps(STEP_COUNT),
         reduceMotion: ReduceMotion.Never,
       }),
     );

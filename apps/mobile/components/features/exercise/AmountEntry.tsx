@@ -1,20 +1,12 @@
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
-import { createStore, type StoreApi } from "zustand";
+import type { StoreApi } from "zustand";
 import { AmountDisplay } from "./AmountDisplay";
 import { AnswerKey, KEY_GAP, KeyRow, useKeyHeight } from "./AnswerKey";
 import { type AmountKey, type AmountUnit, applyAmountKey, parseAmount } from "./amountInput";
 import { NumericKeypad } from "./NumericKeypad";
 
 const KEYPAD_ROW_COUNT = 4;
-
-/**
- * Holds the typed text outside React state: a key press renders only the display, and Submit reads
- * a digit typed earlier in the same frame.
- */
-export function useAmountTextStore(): StoreApi<string> {
-  return useState(() => createStore(() => ""))[0];
-}
 
 interface AmountEntryProps {
   textStore: StoreApi<string>;

@@ -1,17 +1,20 @@
 import chunk from "lodash/chunk";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 import { colors, type FontSizeName } from "@/theme/theme";
 import { AnswerKey, KEY_GAP, KeyRow } from "./AnswerKey";
 
-interface ChoiceGridProps<TValue> {
+interface ChoiceProps<TValue> {
+  selectionStore: StoreApi<TValue | null>;
+  size?: FontSizeName;
+  getLabel: (value: TValue) => string;
+}
+
+interface ChoiceGridProps<TValue> extends ChoiceProps<TValue> {
   label: string;
   values: readonly TValue[];
   columnCount: number;
-  size?: FontSizeName;
-  selectedValue: TValue | null;
-  getLabel: (value: TValue) => string;
-  onSelect: (value: TValue) => void;
 }
 
 /** A radio group laid out as rows of keys. */
@@ -19,33 +22,39 @@ export function ChoiceGrid<TValue>({
   label,
   values,
   columnCount,
-  size = "body",
-  selectedValue,
-  getLabel,
-  onSelect,
+  ...choiceProps
 }: ChoiceGridProps<TValue>): ReactNode {
-  function renderKey(value: TValue): ReactNode {
-    const isSelected = value === selectedValue;
-    return (
-      <AnswerKey
-        key={getLabel(value)}
-        role="radio"
-        aria-checked={isSelected}
-        label={getLabel(value)}
-        size={size}
-        tone={isSelected ? "accent" : undefined}
-        onPress={() => onSelect(value)}
-        style={isSelected && styles.selectedKey}
-      />
-    );
-  }
-
+  const { getLabel } = choiceProps;
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {chunk(values, columnCount).map((rowValues) => (
-        <KeyRow key={getLabel(rowValues[0])}>{rowValues.map(renderKey)}</KeyRow>
+        <KeyRow key={getLabel(rowValues[0])}>
+          {rowValues.map((value) => (
+            <ChoiceKey key={getLabel(value)} value={value} {...choiceProps} />
+          ))}
+        </KeyRow>
       ))}
     </View>
+  );
+}
+
+function ChoiceKey<TValue>({
+  value,
+  selectionStore,
+  size = "body",
+  getLabel,
+}: ChoiceProps<TValue> & { value: TValue }): ReactNode {
+  const isSelected = useStore(selectionStore, (selectedValue) => selectedValue === value);
+  return (
+    <AnswerKey
+      role="radio"
+      aria-checked={isSelected}
+      label={getLabel(value)}
+      size={size}
+      tone={isSelected ? "accent" : undefined}
+      onPress={() => selectionStore.setState(value, true)}
+      style={isSelected && styles.selectedKey}
+    />
   );
 }
 

@@ -26,7 +26,7 @@ export interface CorrectionContent {
 /** The translated parts of a level's introduction, which each game builds. */
 export interface LevelIntroContent {
   example: ReactNode;
-  /** The example's calculation or verdict, followed by `exampleResult` in the accent colour. */
+  /** The example's calculation or explanation, followed by `exampleResult` in the accent colour. */
   exampleText: string;
   exampleResult: string;
   rules: readonly Definition[];

@@ -54,7 +54,9 @@ function CorrectionTexts({ exercise }) {
     calculationHints = [],
     ...texts
   } = buildCorrectionContent(gradeResult, locale);
-  const hintTexts = calculationHints.map(({ method }) => locale.t(`hints.${method}`));
+  const hintTexts = calculationHints.map(({ method }) =>
+    locale.t(`hints.${method}`, { value: "25" }),
+  );
   return (
     <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
       <Text>{[...Object.values(texts), ...hintTexts].join("\n")}</Text>

@@ -1,12 +1,12 @@
 import type { GradeResult } from "@sixain/dealer-engine";
-import { buildBlackjackDealerHandCorrection } from "@/components/features/blackjack/BlackjackDealerHandView";
-import { buildBlackjackPayoutCorrection } from "@/components/features/blackjack/BlackjackPayoutView";
+import { buildBlackjackDealerHandCorrection } from "@/components/features/blackjack/buildBlackjackDealerHandCorrection";
+import { buildBlackjackPayoutCorrection } from "@/components/features/blackjack/buildBlackjackPayoutCorrection";
 import { buildBlackjackTableCorrection } from "@/components/features/blackjack/buildBlackjackTableCorrection";
 import type { CorrectionContent } from "@/components/features/exercise/exerciseKind";
 import { buildPokerShowdownCorrection } from "@/components/features/poker/buildPokerShowdownCorrection";
-import { buildRouletteConversionCorrection } from "@/components/features/roulette/RouletteConversionView";
-import { buildRoulettePayoutCorrection } from "@/components/features/roulette/RoulettePayoutView";
-import { buildRoulettePlacementCorrection } from "@/components/features/roulette/RoulettePlacementView";
+import { buildRouletteConversionCorrection } from "@/components/features/roulette/buildRouletteConversionCorrection";
+import { buildRoulettePayoutCorrection } from "@/components/features/roulette/buildRoulettePayoutCorrection";
+import { buildRoulettePlacementCorrection } from "@/components/features/roulette/buildRoulettePlacementCorrection";
 import type { Locale } from "@/i18n/useLocale";
 
 export function buildCorrectionContent(

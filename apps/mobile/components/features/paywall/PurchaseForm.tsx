@@ -34,7 +34,7 @@ export function PurchaseForm({ products, errorCode, onReload }: PurchaseFormProp
           onSelect={setSelectedId}
         />
       )}
-      <BillingMessage outcome={errorCode ?? outcome} />
+      <BillingMessage outcome={errorCode === "offline" ? errorCode : (outcome ?? errorCode)} />
       {selectedProduct && (
         <Button
           label={t(`paywall.plans.${selectedProduct.period}.buy`, {

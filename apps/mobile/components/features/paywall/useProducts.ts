@@ -33,7 +33,9 @@ export function useProducts(): ProductsState & { reloadProducts: () => void } {
   }, [isOffline, reloadProducts]);
 
   // The next visit would otherwise show and announce this outcome in its first render.
-  useEffect(() => clearTransactionOutcome, []);
+  useEffect(() => {
+    return () => clearTransactionOutcome();
+  }, []);
 
   if (isOffline) return { products, errorCode: "offline", reloadProducts };
   return { products, errorCode: products ? null : errorCode, reloadProducts };

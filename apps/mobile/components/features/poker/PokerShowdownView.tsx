@@ -1,6 +1,10 @@
-import { HAND_RANKS, type HandRank, type PokerGradeResult } from "@sixain/dealer-engine";
-import xor from "lodash/xor";
-import { type ReactNode, useState } from "react";
+import {
+  HAND_RANKS,
+  type HandRank,
+  type PokerAnswer,
+  type PokerGradeResult,
+} from "@sixain/dealer-engine";
+import type { ReactNode } from "react";
 import { ChoiceGrid } from "@/components/features/exercise/ChoiceGrid";
 import { ExerciseLayout } from "@/components/features/exercise/ExerciseLayout";
 import type { ExerciseViewProps } from "@/components/features/exercise/exerciseKind";
@@ -9,6 +13,7 @@ import { MeasuredArea } from "@/components/features/table/MeasuredArea";
 import { TablePrompt } from "@/components/features/table/TablePrompt";
 import { useLocale } from "@/i18n/useLocale";
 import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
+import { useLocalStore } from "@/lib/useLocalStore";
 import { GradedSeat, type SeatProps, SelectableSeat } from "./Seat";
 import { ShowdownLayout } from "./ShowdownLayout";
 
@@ -19,26 +24,39 @@ export function PokerShowdownView({
 }: ExerciseViewProps<PokerGradeResult>): ReactNode {
   const { t } = useLocale();
   const isCompactHeight = useIsCompactHeight();
-  const [selectedSeatIndexes, setSelectedSeatIndexes] = useState<number[]>([]);
+  const seatStore = useLocalStore<number[]>([]);
+  const rankStore = useLocalStore<HandRank | null>(null);
+
+  function getAnswer(): PokerAnswer | null {
+    const selectedSeatIndexes = seatStore.getState();
+    const rank = rankStore.getState();
+    if (!rank || selectedSeatIndexes.length === 0) return null;
+    return { kind: exercise.kind, selectedSeatIndexes, rank };
+  }
+
+  const controls = (
+    <>
+      <ChoiceGrid
+        label={t("poker.winningRank")}
+        values={HAND_RANKS}
+        columnCount={3}
+        selectionStore={rankStore}
+        getLabel={(rank) => t(`poker.ranks.${rank}`)}
+      />
+      <SubmitKey stores={[seatStore, rankStore]} getAnswer={getAnswer} onSubmit={onSubmit} />
+    </>
+  );
 
   function renderSeat(seat: SeatProps): ReactNode {
     if (gradeResult) {
       const isSelected = gradeResult.answer?.selectedSeatIndexes.includes(seat.seatIndex) ?? false;
       return <GradedSeat {...seat} explanation={gradeResult.explanation} isSelected={isSelected} />;
     }
-    return (
-      <SelectableSeat
-        {...seat}
-        isSelected={selectedSeatIndexes.includes(seat.seatIndex)}
-        onToggle={() => setSelectedSeatIndexes((indexes) => xor(indexes, [seat.seatIndex]))}
-      />
-    );
+    return <SelectableSeat {...seat} selectionStore={seatStore} />;
   }
 
   return (
-    <ExerciseLayout
-      controls={<RankControls selectedSeatIndexes={selectedSeatIndexes} onSubmit={onSubmit} />}
-    >
+    <ExerciseLayout controls={controls}>
       {!(gradeResult && isCompactHeight) && <TablePrompt>{t("poker.prompt")}</TablePrompt>}
       <MeasuredArea>
         {(area) => (
@@ -51,31 +69,5 @@ export function PokerShowdownView({
         )}
       </MeasuredArea>
     </ExerciseLayout>
-  );
-}
-
-interface RankControlsProps extends Pick<ExerciseViewProps<PokerGradeResult>, "onSubmit"> {
-  selectedSeatIndexes: number[];
-}
-
-function RankControls({ selectedSeatIndexes, onSubmit }: RankControlsProps): ReactNode {
-  const { t } = useLocale();
-  const [rank, setRank] = useState<HandRank | null>(null);
-  const isComplete = rank !== null && selectedSeatIndexes.length > 0;
-  return (
-    <>
-      <ChoiceGrid
-        label={t("poker.winningRank")}
-        values={HAND_RANKS}
-        columnCount={3}
-        selectedValue={rank}
-        getLabel={(value) => t(`poker.ranks.${value}`)}
-        onSelect={setRank}
-      />
-      <SubmitKey
-        answer={isComplete ? { kind: "pokerShowdown", selectedSeatIndexes, rank } : null}
-        onSubmit={onSubmit}
-      />
-    </>
   );
 }

@@ -1,6 +1,8 @@
 import type { PlayingCard, ShowdownExplanation } from "@sixain/dealer-engine";
+import xor from "lodash/xor";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 import type { CardEmphasis } from "@/components/features/table/CardFace";
 import { CardRow } from "@/components/features/table/CardRow";
 import { describeCards } from "@/components/features/table/cardText";
@@ -27,9 +29,9 @@ export function SelectableSeat({
   cards,
   cardWidth,
   width,
-  isSelected,
-  onToggle,
-}: SeatProps & { isSelected: boolean; onToggle: () => void }): ReactNode {
+  selectionStore,
+}: SeatProps & { selectionStore: StoreApi<number[]> }): ReactNode {
+  const isSelected = useStore(selectionStore, (seatIndexes) => seatIndexes.includes(seatIndex));
   const locale = useLocale();
   const name = locale.t("poker.seat", { number: seatIndex + 1 });
   return (
@@ -40,7 +42,7 @@ export function SelectableSeat({
         label: name,
         value: describeCards(cards, locale),
       })}
-      onPress={onToggle}
+      onPress={() => selectionStore.setState((seatIndexes) => xor(seatIndexes, [seatIndex]), true)}
       style={[styles.seat, { width }, isSelected && styles.selected]}
     >
       <View aria-hidden>

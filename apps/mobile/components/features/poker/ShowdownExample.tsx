@@ -6,7 +6,7 @@ import { ShowdownLayout } from "./ShowdownLayout";
 
 const EXAMPLE_AREA = { width: 330, height: 200 };
 
-/** A solved deal at a fixed size. The caller prints the verdict in text that scales. */
+/** A solved deal at a fixed size. The caller prints the explanation in text that scales. */
 export function ShowdownExample({
   deal,
   explanation,

@@ -35,7 +35,7 @@ it.each([
   ["Top of the straight: six beats seat 1’s five.", "2c 3d 4h 5s Kc | Ah 9d | 6h 9s"],
   ["The board plays: no seat improves on it.", "Ts Jd Qc Kh As | 2c 3d | 4h 7c"],
   [
-    "Same ranks, and suits never break a tie. Kicker: queen beats seat 3’s jack.",
+    "Same values, and suits never break a tie. Kicker: queen beats seat 3’s jack.",
     "As 7d 7c 4h 2s | Ah Qc | Ad Qs | Ac Js",
   ],
 ])("explains the decider %p", (expectedText, deal) => {

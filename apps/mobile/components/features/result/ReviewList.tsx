@@ -18,11 +18,11 @@ export function ReviewList({ attempts }: { attempts: readonly GradedAttempt[] })
   const wrongAttempts = attempts.filter((attempt) => !attempt.gradeResult.isCorrect);
 
   function renderAttempt(attempt: GradedAttempt): ReactNode {
-    const { gradeResult, elapsedMs } = attempt;
+    const { gradeResult } = attempt;
     const index = attempts.indexOf(attempt);
     const { title, answerText, expectedText } = buildCorrectionContent(gradeResult, locale);
     const details = gradeResult.isCorrect
-      ? [expectedText, formatSeconds(elapsedMs)]
+      ? [expectedText, formatSeconds(calculateMsPerQuestion(attempt))]
       : [answerText ?? t("correction.timeout"), expectedText];
     return (
       <ListItem

@@ -4,32 +4,38 @@ import {
   getNumberCell,
   getPositionPoint,
   type Placement,
+  ROW_COUNT,
 } from "@sixain/dealer-engine";
 import range from "lodash/range";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 import { ChoiceGrid } from "@/components/features/exercise/ChoiceGrid";
 import { MaxFontScaleContext } from "@/components/ui/AppText";
 import { useLocale } from "@/i18n/useLocale";
+import { useLocalStore } from "@/lib/useLocalStore";
 import { spacing } from "@/theme/theme";
 import { describePosition } from "./betText";
-import { FULL_ROW_COUNT } from "./layoutFrame";
 
 /** Seven rows of keys have to fit on the table. */
 const PICKER_MAX_FONT_SCALE = 1.1;
 
 interface PlacementPickersProps {
-  placement: Placement | null;
-  onChange: (placement: Placement) => void;
+  placementStore: StoreApi<Placement | null>;
 }
 
 /** Replaces the layout for a screen reader, which cannot reach SVG shapes. */
-export function PlacementPickers({ placement, onChange }: PlacementPickersProps): ReactNode {
+export function PlacementPickers({ placementStore }: PlacementPickersProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const [selectedRow, setSelectedRow] = useState<number | null>(null);
-  const rowPositions = BET_POSITIONS.filter(
-    (position) => getNumberCell(position.numbers[0]).y === selectedRow,
+  const rowStore = useLocalStore<number | null>(null);
+  const selectedRow = useStore(rowStore);
+  const placements = useMemo(
+    () => BET_POSITIONS.map((position) => findNearestPlacement(getPositionPoint(position))),
+    [],
+  );
+  const rowPlacements = placements.filter(
+    ({ position }) => getNumberCell(position.numbers[0]).y === selectedRow,
   );
 
   return (
@@ -37,26 +43,24 @@ export function PlacementPickers({ placement, onChange }: PlacementPickersProps)
       <View style={styles.pickers}>
         <ChoiceGrid
           label={t("roulette.placement.rowPicker")}
-          values={range(FULL_ROW_COUNT)}
+          values={range(ROW_COUNT)}
           columnCount={5}
           size="caption"
-          selectedValue={selectedRow}
+          selectionStore={rowStore}
           getLabel={(row) =>
             row === 0
               ? t("roulette.placement.zeroRow")
               : t("roulette.placement.row", { number: row })
           }
-          onSelect={setSelectedRow}
         />
         {selectedRow !== null && (
           <ChoiceGrid
             label={t("roulette.placement.positionPicker")}
-            values={rowPositions}
+            values={rowPlacements}
             columnCount={3}
             size="caption"
-            selectedValue={placement?.position ?? null}
-            getLabel={(position) => describePosition(position, locale)}
-            onSelect={(position) => onChange(findNearestPlacement(getPositionPoint(position)))}
+            selectionStore={placementStore}
+            getLabel={({ position }) => describePosition(position, locale)}
           />
         )}
       </View>

@@ -8,6 +8,7 @@ import isEqual from "lodash/isEqual";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { type StoreApi, useStore } from "zustand";
 import type { AreaSize } from "@/components/features/table/MeasuredArea";
 import { useLocale } from "@/i18n/useLocale";
 import { useLatestCallback } from "@/lib/useLatestCallback";
@@ -18,23 +19,24 @@ import { LayoutChip, RouletteLayout } from "./RouletteLayout";
 interface PlacementSurfaceProps {
   area: AreaSize;
   labelMode: LabelMode;
-  placement: Placement | null;
-  onChange: (placement: Placement) => void;
+  placementStore: StoreApi<Placement | null>;
 }
 
 /** The full layout. A touch places the chip, and sliding moves it. */
 export function PlacementSurface({
   area,
   labelMode,
-  placement,
-  onChange,
+  placementStore,
 }: PlacementSurfaceProps): ReactNode {
   const locale = useLocale();
+  const placement = useStore(placementStore);
   const frame = useMemo(() => createFullFrame(area), [area]);
 
   const handleTouch = useLatestCallback((viewPoint: LayoutPoint) => {
     const nearestPlacement = findNearestPlacement(convertToLayoutPoint(viewPoint, frame));
-    if (!isEqual(nearestPlacement.point, placement?.point)) onChange(nearestPlacement);
+    if (!isEqual(nearestPlacement.point, placementStore.getState()?.point)) {
+      placementStore.setState(nearestPlacement, true);
+    }
   });
   const gesture = useMemo(
     () =>

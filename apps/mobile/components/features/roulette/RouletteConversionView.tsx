@@ -1,21 +1,18 @@
 import type { RouletteConversionGradeResult } from "@sixain/dealer-engine";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AmountEntry, useAmountTextStore } from "@/components/features/exercise/AmountEntry";
-import { CalculationTable } from "@/components/features/exercise/CalculationTable";
+import { AmountEntry } from "@/components/features/exercise/AmountEntry";
 import { ExerciseLayout } from "@/components/features/exercise/ExerciseLayout";
-import type {
-  CorrectionContent,
-  ExerciseViewProps,
-} from "@/components/features/exercise/exerciseKind";
+import type { ExerciseViewProps } from "@/components/features/exercise/exerciseKind";
 import { Chip } from "@/components/features/table/Chip";
 import { DealIn } from "@/components/features/table/DealIn";
 import { MeasuredArea } from "@/components/features/table/MeasuredArea";
 import { TablePrompt } from "@/components/features/table/TablePrompt";
 import { AppText, useFontScale } from "@/components/ui/AppText";
-import { type Locale, useLocale } from "@/i18n/useLocale";
+import { useLocale } from "@/i18n/useLocale";
+import { useLocalStore } from "@/lib/useLocalStore";
 import { spacing } from "@/theme/theme";
-import { formatChips } from "./betText";
+import { describeConversion } from "./betText";
 import { ChipStacks } from "./ChipStacks";
 
 const CAPTION_HEIGHT = 96;
@@ -27,7 +24,7 @@ export function RouletteConversionView({
   const locale = useLocale();
   const { t, formatInteger, formatEuros } = locale;
   const captionHeight = CAPTION_HEIGHT * useFontScale();
-  const textStore = useAmountTextStore();
+  const textStore = useLocalStore("");
   const { kind, chipCount, chipValueCents } = exercise;
   const controls = (
     <AmountEntry
@@ -94,45 +91,6 @@ function Factor({
       <AppText color="feltText">{caption}</AppText>
     </View>
   );
-}
-
-function describeConversion(
-  { chipCount, chipValueCents }: RouletteConversionGradeResult["exercise"],
-  locale: Locale,
-): string {
-  return locale.t("roulette.conversion.title", {
-    chips: formatChips(chipCount, locale),
-    value: locale.formatEuros(chipValueCents),
-  });
-}
-
-export function buildRouletteConversionCorrection(
-  gradeResult: RouletteConversionGradeResult,
-  locale: Locale,
-): CorrectionContent {
-  const { t, formatEuros, formatInteger } = locale;
-  const { exercise, answer, explanation, mistake, calculationHints } = gradeResult;
-  const lines = [
-    { label: t("roulette.conversion.chipCount"), value: formatInteger(explanation.chipCount) },
-    {
-      label: t("roulette.conversion.chipValue"),
-      value: `× ${formatEuros(explanation.chipValueCents)}`,
-    },
-  ];
-  return {
-    title: describeConversion(exercise, locale),
-    answerText: answer && t("correction.youSaid", { value: formatEuros(answer.amountCents) }),
-    expectedText: t("correction.answer", { value: formatEuros(explanation.amountCents) }),
-    mistakeText: mistake && t(`roulette.mistakes.${mistake.type}`),
-    explanation: (
-      <CalculationTable
-        lines={lines}
-        totalLabel={t("correction.payout")}
-        total={formatEuros(explanation.amountCents)}
-      />
-    ),
-    calculationHints,
-  };
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,15 @@
-import type { Placement, RoulettePlacementGradeResult } from "@sixain/dealer-engine";
-import { type ReactNode, useState } from "react";
+import type { Answer, Placement, RoulettePlacementGradeResult } from "@sixain/dealer-engine";
+import type { ReactNode } from "react";
 import { ExerciseLayout } from "@/components/features/exercise/ExerciseLayout";
-import type {
-  CorrectionContent,
-  ExerciseViewProps,
-} from "@/components/features/exercise/exerciseKind";
+import type { ExerciseViewProps } from "@/components/features/exercise/exerciseKind";
 import { SubmitKey } from "@/components/features/exercise/SubmitKey";
 import { type AreaSize, MeasuredArea } from "@/components/features/table/MeasuredArea";
 import { AccentSpan, TablePrompt } from "@/components/features/table/TablePrompt";
-import { type Locale, useLocale } from "@/i18n/useLocale";
+import { useLocale } from "@/i18n/useLocale";
 import { useIsScreenReaderEnabled } from "@/lib/screenReader";
-import { describePosition, formatPositionNumbers, getPositionNameKey } from "./betText";
+import { useLocalStore } from "@/lib/useLocalStore";
+import { formatPositionNumbers, getPositionNameKey } from "./betText";
+import { buildRoulettePlacementCorrection } from "./buildRoulettePlacementCorrection";
 import { createFullFrame } from "./layoutFrame";
 import { PlacementPickers } from "./PlacementPickers";
 import { PlacementSurface } from "./PlacementSurface";
@@ -23,31 +22,23 @@ export function RoulettePlacementView({
 }: ExerciseViewProps<RoulettePlacementGradeResult>): ReactNode {
   const { t } = useLocale();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const [placement, setPlacement] = useState<Placement | null>(null);
+  const placementStore = useLocalStore<Placement | null>(null);
   const { kind, position, labelMode } = exercise;
+
+  function getAnswer(): Answer | null {
+    const placement = placementStore.getState();
+    return placement && { kind, position: placement.position, edge: placement.edge };
+  }
 
   function renderTable(area: AreaSize): ReactNode {
     if (gradeResult) return <GradedLayout area={area} gradeResult={gradeResult} />;
-    if (isScreenReaderEnabled)
-      return <PlacementPickers placement={placement} onChange={setPlacement} />;
-    return (
-      <PlacementSurface
-        area={area}
-        labelMode={labelMode}
-        placement={placement}
-        onChange={setPlacement}
-      />
-    );
+    if (isScreenReaderEnabled) return <PlacementPickers placementStore={placementStore} />;
+    return <PlacementSurface area={area} labelMode={labelMode} placementStore={placementStore} />;
   }
 
   return (
     <ExerciseLayout
-      controls={
-        <SubmitKey
-          answer={placement && { kind, position: placement.position, edge: placement.edge }}
-          onSubmit={onSubmit}
-        />
-      }
+      controls={<SubmitKey stores={[placementStore]} getAnswer={getAnswer} onSubmit={onSubmit} />}
     >
       <TablePrompt overline={gradeResult ? undefined : t("roulette.placement.overline")}>
         {t(`roulette.bets.${getPositionNameKey(position)}`)}{" "}
@@ -92,20 +83,4 @@ function GradedLayout({
       />
     </RouletteLayout>
   );
-}
-
-export function buildRoulettePlacementCorrection(
-  { exercise: { position }, answer }: RoulettePlacementGradeResult,
-  locale: Locale,
-): CorrectionContent {
-  const { t } = locale;
-  const bet = describePosition(position, locale);
-  return {
-    title: t("roulette.placement.title", { bet }),
-    answerText:
-      answer && t("roulette.placement.placed", { bet: describePosition(answer.position, locale) }),
-    expectedText: t("correction.answer", { value: formatPositionNumbers(position) }),
-    mistakeText: null,
-    explanation: null,
-  };
 }

@@ -1,4 +1,9 @@
-import { type Bet, type BetPosition, listPayoutLines } from "@sixain/dealer-engine";
+import {
+  type Bet,
+  type BetPosition,
+  listPayoutLines,
+  type RouletteConversionExercise,
+} from "@sixain/dealer-engine";
 import upperFirst from "lodash/upperFirst";
 import type { Locale } from "@/i18n/useLocale";
 
@@ -38,4 +43,15 @@ export function describePicture(bets: readonly Bet[], { t }: Locale): string {
     return chipCount === 1 ? name : `${chipCount} × ${name}`;
   });
   return upperFirst(terms.join(" + "));
+}
+
+/** "17 chips at €2.50". */
+export function describeConversion(
+  { chipCount, chipValueCents }: RouletteConversionExercise,
+  locale: Locale,
+): string {
+  return locale.t("roulette.conversion.title", {
+    chips: formatChips(chipCount, locale),
+    value: locale.formatEuros(chipValueCents),
+  });
 }

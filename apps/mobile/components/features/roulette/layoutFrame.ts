@@ -1,9 +1,7 @@
-import { getNumberCell, type LayoutPoint } from "@sixain/dealer-engine";
+import { COLUMN_COUNT, getNumberCell, type LayoutPoint, ROW_COUNT } from "@sixain/dealer-engine";
 import clamp from "lodash/clamp";
 import type { AreaSize } from "@/components/features/table/MeasuredArea";
 
-const COLUMN_COUNT = 3;
-export const FULL_ROW_COUNT = 13;
 const EXCERPT_ROW_COUNT = 3;
 /** Space beside the grid for a chip on an outer edge, as a ratio of the cell width. */
 const SIDE_MARGIN_RATIO = 0.38;
@@ -43,12 +41,12 @@ function createFrame(
 }
 
 export function createFullFrame(area: AreaSize): LayoutFrame {
-  return createFrame(area, 0, FULL_ROW_COUNT, { chip: 0.85, label: 0.72 });
+  return createFrame(area, 0, ROW_COUNT, { chip: 0.85, label: 0.72 });
 }
 
 /** Three rows around `number`. Chips can be half a cell apart, so they are half a cell wide. */
 export function createExcerptFrame(area: AreaSize, number: number): LayoutFrame {
-  const firstRow = clamp(getNumberCell(number).y - 1, 0, FULL_ROW_COUNT - EXCERPT_ROW_COUNT);
+  const firstRow = clamp(getNumberCell(number).y - 1, 0, ROW_COUNT - EXCERPT_ROW_COUNT);
   return createFrame(area, firstRow, EXCERPT_ROW_COUNT, { chip: 0.5, label: 0.38 });
 }
 

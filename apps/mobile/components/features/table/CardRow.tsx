@@ -1,5 +1,5 @@
 import type { PlayingCard } from "@sixain/dealer-engine";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "@/i18n/useLocale";
 import { CARD_ASPECT_RATIO, type CardEmphasis, CardFace } from "./CardFace";
@@ -22,7 +22,7 @@ interface CardRowProps {
   name?: string;
 }
 
-export function CardRow({
+export const CardRow = memo(function CardRow({
   cards,
   cardWidth,
   maxWidth = Number.POSITIVE_INFINITY,
@@ -71,7 +71,7 @@ export function CardRow({
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { colors } from "@/theme/theme";
@@ -9,7 +9,7 @@ const RAIL_PATH = "M0 56V50A130 50 0 0 1 130 0H260A130 50 0 0 1 390 50V56Z";
 const CLOTH_PATH = "M0 56A130 50 0 0 1 130 6H260A130 50 0 0 1 390 56Z";
 
 /** Fills its parent with the table's rail and a cloth that fades into the page. */
-export function Felt(): ReactNode {
+export const Felt = memo(function Felt(): ReactNode {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg
@@ -28,7 +28,7 @@ export function Felt(): ReactNode {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The overlap hides the seam at fractional pixel ratios.

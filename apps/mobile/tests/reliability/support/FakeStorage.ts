@@ -32,6 +32,10 @@ export class FakeStorage {
     this.writtenKeys.push(key);
   }
 
+  async multiRemove(keys) {
+    for (const key of keys) this.textByKey.delete(key);
+  }
+
   getData(key) {
     return JSON.parse(this.textByKey.get(key)).data;
   }
