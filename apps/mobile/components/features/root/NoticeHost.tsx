@@ -39,7 +39,7 @@ export function NoticeHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shadow: { borderRadius: radii.card, boxShadow: `0 4px 20px 8px ${colors.page}` },
+  shadow: { borderRadius: radii.card, boxShadow: `0 0 6px 4px ${colors.page}` },
   // A notice covers the header, whose buttons must still receive taps.
   notice: {
     pointerEvents: "none",
