@@ -1,4 +1,4 @@
-import type { PlayingCard } from "../cards/playingCard";
+import { CARD_RANKS, type PlayingCard } from "../cards/playingCard";
 import {
   BEST_HAND_SIZE,
   findFlushCards,
@@ -10,7 +10,7 @@ import {
 import { HAND_RANKS, type HandRank } from "./handRank";
 
 const MAXIMUM_CARD_COUNT = 7;
-const CARD_RANK_COUNT = 13;
+const CARD_RANK_COUNT = CARD_RANKS.length;
 
 export interface BestHand {
   rank: HandRank;

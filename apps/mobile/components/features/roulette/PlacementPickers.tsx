@@ -6,8 +6,9 @@ import {
   type Placement,
   ROW_COUNT,
 } from "@sixain/dealer-engine";
+import once from "lodash/once";
 import range from "lodash/range";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type StoreApi, useStore } from "zustand";
 import { ChoiceGrid } from "@/components/features/exercise/ChoiceGrid";
@@ -20,6 +21,11 @@ import { describePosition } from "./betText";
 /** Seven rows of keys have to fit on the table. */
 const PICKER_MAX_FONT_SCALE = 1.1;
 
+/** Computed once, because `ChoiceGrid` compares values by identity. */
+const listPlacements = once((): Placement[] =>
+  BET_POSITIONS.map((position) => findNearestPlacement(getPositionPoint(position))),
+);
+
 interface PlacementPickersProps {
   placementStore: StoreApi<Placement | null>;
 }
@@ -30,11 +36,7 @@ export function PlacementPickers({ placementStore }: PlacementPickersProps): Rea
   const { t } = locale;
   const rowStore = useLocalStore<number | null>(null);
   const selectedRow = useStore(rowStore);
-  const placements = useMemo(
-    () => BET_POSITIONS.map((position) => findNearestPlacement(getPositionPoint(position))),
-    [],
-  );
-  const rowPlacements = placements.filter(
+  const rowPlacements = listPlacements().filter(
     ({ position }) => getNumberCell(position.numbers[0]).y === selectedRow,
   );
 
